@@ -41,6 +41,7 @@ module.exports = {
   ignorePatterns: ['dist', 'server/.venv', '**/generated/**'],
   settings: { 'import/ignore': ['node_modules'] },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['src/**'],
       excludedFiles: ['*.test.*'],

@@ -1,3 +1,28 @@
+const esModulePackages = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@noble',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'uuid',
+  'immer',
+  'react-redux',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  // gifted-charts leaks a real timer, which crashes a worker after teardown.
+  fakeTimers: {
+    enableGlobally: true,
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  },
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./jest.setup.js'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${esModulePackages.join('|')})/)`,
+  ],
 };

@@ -1,0 +1,22 @@
+/* eslint-env jest */
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+// The library's own mock renders a closed sheet's content, so load its source.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  require('@react-native-async-storage/async-storage/jest').clearAllMockStorages();
+});
