@@ -1,0 +1,93 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import FetchedValue, ForeignKey, ForeignKeyConstraint, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from baari.core.database import CreationTime, Model
+from baari.core.idempotency import IdempotentRow
+
+
+class AppointmentSource(StrEnum):
+    APP = "app"
+    WALKIN = "walkin"
+
+
+class AppointmentStatus(StrEnum):
+    BOOKED = "booked"
+    CHECKED_IN = "checked_in"
+    IN_CONSULTATION = "in_consultation"
+    DONE = "done"
+    NO_SHOW = "no_show"
+    CANCELLED = "cancelled"
+
+
+class PaymentState(StrEnum):
+    UNPAID = "unpaid"
+    PAID_ONLINE = "paid_online"
+    PAID_COUNTER = "paid_counter"
+    REFUNDED = "refunded"
+
+
+class Appointment(IdempotentRow, Model):
+    """Triggers claim and release the slot, assign the token and notify the feed."""
+
+    __tablename__ = "appointment"
+    __table_args__ = (
+        ForeignKeyConstraint(["patient_id", "clinic_id"], ["patient.id", "patient.clinic_id"]),
+        Index(
+            "uq_appointment_slot",
+            "slot_id",
+            unique=True,
+            postgresql_where=text("status <> 'cancelled'"),
+        ),
+        Index(
+            "uq_appointment_consultation",
+            "doctor_id",
+            unique=True,
+            postgresql_where=text("status = 'in_consultation'"),
+        ),
+        Index("uq_appointment_token", "doctor_id", "service_date", "token", unique=True),
+        Index(None, "clinic_id", "service_date"),
+    )
+
+    slot_id: Mapped[UUID] = mapped_column(ForeignKey("slot.id"))
+    patient_id: Mapped[UUID] = mapped_column(index=True)
+    source: Mapped[AppointmentSource] = mapped_column(server_default=AppointmentSource.APP.value)
+    status: Mapped[AppointmentStatus] = mapped_column(server_default=AppointmentStatus.BOOKED.value)
+    created_at: Mapped[CreationTime]
+
+    # Set by trigger from the slot, on insert and when `slot_id` changes.
+    clinic_id: Mapped[UUID] = mapped_column(server_default=FetchedValue())
+    doctor_id: Mapped[UUID] = mapped_column(ForeignKey("doctor.id"), server_default=FetchedValue())
+    service_date: Mapped[date] = mapped_column(server_default=FetchedValue())
+    starts_at: Mapped[datetime] = mapped_column(server_default=FetchedValue())
+    token: Mapped[int] = mapped_column(server_default=FetchedValue())
+
+    checked_in_at: Mapped[datetime | None]
+    # The waiting order is (queued_at, token).
+    queued_at: Mapped[datetime | None]
+    started_at: Mapped[datetime | None]
+    ended_at: Mapped[datetime | None]
+    # Set while the status is `done` or `no_show`.
+    undo_allowed_until: Mapped[datetime | None]
+
+    # Written only by `baari.billing`.
+    payment_state: Mapped[PaymentState] = mapped_column(server_default=PaymentState.UNPAID.value)
+    unrefunded_payment_count: Mapped[int] = mapped_column(server_default="0")
+
+
+IS_REFUND_DUE = (Appointment.unrefunded_payment_count > 1) | (
+    (Appointment.unrefunded_payment_count > 0) & (Appointment.status == AppointmentStatus.CANCELLED)
+)
+
+
+class TokenCounter(Model):
+    """Written only by the appointment trigger."""
+
+    __tablename__ = "token_counter"
+
+    doctor_id: Mapped[UUID] = mapped_column(ForeignKey("doctor.id"), primary_key=True)
+    service_date: Mapped[date] = mapped_column(primary_key=True)
+    last_token_number: Mapped[int]

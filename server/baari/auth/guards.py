@@ -1,0 +1,43 @@
+"""Route decorators that require a staff session."""
+
+from collections.abc import Callable
+from typing import cast
+
+from flask import g, request
+
+from baari.auth.models import SessionScope
+from baari.auth.permissions import ROLE_PERMISSIONS, Permission
+from baari.auth.sessions import Actor, authenticate_token
+from baari.core.access import View, declare_access_rule
+from baari.core.errors import ForbiddenError, UnauthenticatedError
+
+
+def get_actor() -> Actor:
+    return cast(Actor, g.actor)
+
+
+def authenticate_request(*scopes: SessionScope) -> None:
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthenticatedError("Authorization header must hold a bearer token")
+    actor = authenticate_token(authorization.token)
+    if actor.scope not in scopes:
+        raise ForbiddenError(f"session scope must be {' or '.join(scopes)}, got {actor.scope}")
+    g.actor = actor
+
+
+def require_scope(*scopes: SessionScope) -> Callable[[View], View]:
+    """Admit any role whose session has one of `scopes`."""
+    return declare_access_rule(lambda: authenticate_request(*scopes))
+
+
+def require_permission(permission: Permission) -> Callable[[View], View]:
+    """Admit a full session whose role has `permission`."""
+
+    def check_permission() -> None:
+        authenticate_request(SessionScope.FULL)
+        role = get_actor().role
+        if permission not in ROLE_PERMISSIONS[role]:
+            raise ForbiddenError(f"role {role} lacks permission {permission}")
+
+    return declare_access_rule(check_permission)

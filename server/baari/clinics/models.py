@@ -1,0 +1,34 @@
+from enum import StrEnum
+
+from sqlalchemy import CheckConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from baari.core.database import CreationTime, Model, PrimaryKey
+
+DEFAULT_GST_RATE_BASIS_POINTS = 1800
+
+
+class ClinicStatus(StrEnum):
+    DRAFT = "draft"
+    LIVE = "live"
+    SUSPENDED = "suspended"
+
+
+class Clinic(Model):
+    __tablename__ = "clinic"
+    __table_args__ = (
+        CheckConstraint("gst_rate_basis_points BETWEEN 0 AND 10000", name="gst_rate"),
+    )
+
+    id: Mapped[PrimaryKey]
+    name: Mapped[str]
+    address: Mapped[str] = mapped_column(default="")
+    city: Mapped[str] = mapped_column(default="")
+    pincode: Mapped[str | None]
+    registration_no: Mapped[str] = mapped_column(default="")
+    gstin: Mapped[str | None]
+    phone: Mapped[str | None]
+    status: Mapped[ClinicStatus] = mapped_column(default=ClinicStatus.DRAFT)
+    gst_rate_basis_points: Mapped[int] = mapped_column(default=DEFAULT_GST_RATE_BASIS_POINTS)
+    is_gst_rate_confirmed: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreationTime]

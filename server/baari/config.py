@@ -1,0 +1,43 @@
+"""Settings, read from environment variables of the same names in upper case."""
+
+from typing import Annotated, Self, cast
+
+from flask import current_app
+from pydantic import Base64Bytes, Field, SecretStr, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+AesKey = Annotated[Base64Bytes, Field(min_length=32, max_length=32)]
+KeyId = Annotated[int, Field(ge=1, le=255)]
+Secret = Annotated[SecretStr, Field(min_length=32)]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str = Field(repr=False)
+    redis_url: str = Field(repr=False)
+    media_url: str
+    patient_app_url: str
+
+    jwt_secret: Secret
+    hmac_key: Secret
+    platform_service_key: Secret
+    encryption_keys: dict[KeyId, AesKey] = Field(repr=False)
+    active_encryption_key_id: KeyId
+
+    mail_sender: str
+    smtp_host: str = "localhost"
+    smtp_port: int = 587
+    smtp_use_starttls: bool = True
+    smtp_username: str | None = None
+    smtp_password: str | None = Field(default=None, repr=False)
+
+    @model_validator(mode="after")
+    def check_active_key(self) -> Self:
+        if self.active_encryption_key_id not in self.encryption_keys:
+            raise ValueError(f"ENCRYPTION_KEYS has no key with id {self.active_encryption_key_id}")
+        return self
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.extensions["settings"])

@@ -1,0 +1,67 @@
+"""The SQLAlchemy session and the conventions that all models share."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar, TypeVar
+from uuid import UUID, uuid4
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, Enum, MetaData, Select, Text, func, make_url
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from baari.core.clock import get_now
+from baari.core.errors import NotFoundError
+
+T = TypeVar("T")
+
+PrimaryKey = Annotated[
+    UUID, mapped_column(primary_key=True, default=uuid4, server_default=func.gen_random_uuid())
+]
+CreationTime = Annotated[datetime, mapped_column(default=get_now, server_default=func.now())]
+
+
+def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, values_callable=list_enum_values),
+    }
+
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+
+def build_engine_url(database_url: str) -> URL:
+    """Select the psycopg driver for a libpq-style `database_url`."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def fetch_one(statement: Select[T]) -> T:
+    """Return the entity that `statement` selects, or raise NotFoundError."""
+    entity = db.session.scalar(statement)
+    if entity is None:
+        raise NotFoundError(f"{statement.column_descriptions[0]['name']} not found")
+    return entity
+
+
+def lock_one(statement: Select[T]) -> T:
+    """Like `fetch_one`, holding FOR NO KEY UPDATE until the transaction ends.
+
+    Lock order: doctor, appointment, slot, token counter.
+    """
+    return fetch_one(
+        statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+    )

@@ -1,0 +1,38 @@
+"""Creates that carry a client-generated id are safe to repeat."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import BigInteger, func, literal, select
+from sqlalchemy.orm import Mapped, mapped_column
+
+from baari.core.database import PrimaryKey, db
+from baari.core.encryption import calculate_hmac
+from baari.core.errors import IdConflictError
+from baari.core.schemas import Schema
+
+
+class IdempotentRow:
+    """Model mixin. `request_hash` is null on rows that other writers insert."""
+
+    id: Mapped[PrimaryKey]
+    request_hash: Mapped[str | None] = mapped_column(deferred=True)
+
+
+Row = TypeVar("Row", bound=IdempotentRow)
+
+
+def calculate_request_hash(body: Schema, *context: object) -> str:
+    """`context` holds what else identifies the request: the clinic id and any path ids."""
+    return calculate_hmac(":".join([*map(str, context), body.model_dump_json()]))
+
+
+def is_repeated_request(model: type[Row], row_id: UUID, request_hash: str) -> bool:
+    """Return whether this request already created `row_id`; raise if another request did."""
+    # The lock makes a retry wait for a first attempt that is still in progress.
+    lock_key = int.from_bytes(row_id.bytes[8:], signed=True)
+    db.session.execute(select(func.pg_advisory_xact_lock(literal(lock_key, BigInteger))))
+    row = db.session.execute(select(model.request_hash).where(model.id == row_id)).first()
+    if row is not None and row.request_hash != request_hash:
+        raise IdConflictError(f"id {row_id} was already used with a different body")
+    return row is not None

@@ -1,0 +1,18 @@
+from typing import Protocol, cast
+
+from flask import current_app
+from flask_mail import Message
+
+
+class Mailer(Protocol):
+    def send_email(self, recipient: str, subject: str, body: str) -> None:
+        """Send a plain-text email. Call it from a Celery task, never from a request."""
+
+
+class SmtpMailer:
+    def send_email(self, recipient: str, subject: str, body: str) -> None:
+        current_app.extensions["mail"].send(Message(subject, [recipient], body))
+
+
+def get_mailer() -> Mailer:
+    return cast(Mailer, current_app.extensions["mailer"])

@@ -1,0 +1,8 @@
+"""Invitations, password resets and recovery codes."""
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    pass

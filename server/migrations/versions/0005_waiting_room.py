@@ -1,0 +1,8 @@
+"""The waiting-room board's exit PIN."""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass

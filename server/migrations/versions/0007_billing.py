@@ -1,0 +1,8 @@
+"""The ledger, receipts and the payout account."""
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,76 @@
+import pytest
+
+from tests.support.clients import create_client, generate_code
+from tests.support.environment import execute_sql
+from tests.support.factories import PASSWORD, create_member, generate_email
+
+
+def sign_up(**overrides):
+    body = {"email": generate_email(), "password": PASSWORD, "clinicName": "Lotus Clinic"}
+    return create_client().post("/auth/signup", json=body | overrides)
+
+
+def complete_sign_up():
+    client = create_client(sign_up().json["accessToken"])
+    secret = client.post("/auth/totp/enrol").json["secret"]
+    body = {"code": generate_code(secret), "device": "Pixel 8"}
+    return create_client(client.post("/auth/totp/verify", json=body).json["accessToken"])
+
+
+def test_sign_up_session_cannot_read_data():
+    assert create_client(sign_up().json["accessToken"]).get("/me").status_code == 403
+
+
+def test_enrolled_owner_is_admin_of_a_draft_clinic():
+    member = complete_sign_up().get("/me").json
+
+    assert (member["role"], member["clinic"]["status"]) == ("admin", "draft")
+
+
+def test_sign_up_creates_the_general_department():
+    clinic_id = complete_sign_up().get("/me").json["clinic"]["id"]
+
+    rows = execute_sql("SELECT name FROM department WHERE clinic_id = %s", [clinic_id])
+
+    assert rows == [("General",)]
+
+
+def test_code_is_refused_before_a_secret_is_issued():
+    client = create_client(sign_up().json["accessToken"])
+
+    response = client.post("/auth/totp/verify", json={"code": "123456", "device": "Pixel 8"})
+
+    assert response.json["code"] == "invalid_code"
+
+
+def test_abandoned_sign_up_resumes_with_the_same_secret():
+    email = generate_email()
+    first_enrolment = create_client(sign_up(email=email).json["accessToken"]).post(
+        "/auth/totp/enrol"
+    )
+
+    session = create_client().post("/auth/signin", json={"email": email, "password": PASSWORD}).json
+
+    assert (
+        create_client(session["accessToken"]).post("/auth/totp/enrol").json == first_enrolment.json
+    )
+
+
+def test_sign_up_returns_409_for_a_registered_email(clinic):
+    response = sign_up(email=create_member(clinic).email.upper())
+
+    assert (response.status_code, response.json["code"]) == (409, "email_taken")
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("email", "clinic.in"),
+        ("password", "a" * 11),
+        ("clinicName", "   "),
+        ("clinicName", "a\x00b"),
+        ("clinicName", "a" * 121),
+    ],
+)
+def test_invalid_field_gets_a_field_error(field, value):
+    assert list(sign_up(**{field: value}).json["fieldErrors"]) == [field]

@@ -1,0 +1,74 @@
+"""The application under test, on a database that belongs to this test process."""
+
+import os
+import tempfile
+from base64 import b64encode
+from functools import cache
+from pathlib import Path
+from uuid import uuid4
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import make_url
+
+from baari.app import create_app
+from baari.config import Settings
+from baari.core.media import MediaStorage
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+BASE_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost"))
+DATABASE_NAME = f"baari_test_{uuid4().hex[:12]}"
+DATABASE_URL = BASE_URL.set(database=DATABASE_NAME).render_as_string(hide_password=False)
+MAINTENANCE_URL = BASE_URL.set(database="postgres").render_as_string(hide_password=False)
+REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
+MEDIA_DIRECTORY = Path(tempfile.gettempdir()) / DATABASE_NAME
+PLATFORM_SERVICE_KEY = "p" * 32
+
+SETTINGS = {
+    "database_url": DATABASE_URL,
+    "redis_url": "memory://",
+    "media_url": str(MEDIA_DIRECTORY),
+    "patient_app_url": "https://patients.example.com",
+    "jwt_secret": "j" * 32,
+    "hmac_key": "h" * 32,
+    "platform_service_key": PLATFORM_SERVICE_KEY,
+    "encryption_keys": {1: b64encode(b"e" * 32).decode()},
+    "active_encryption_key_id": 1,
+    "mail_sender": "baari@example.com",
+}
+
+
+class RecordingMailer:
+    def __init__(self):
+        self.emails = []
+
+    def send_email(self, recipient, subject, body):
+        self.emails.append({"recipient": recipient, "subject": subject, "body": body})
+
+
+def build_alembic_config():
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": DATABASE_URL})
+
+
+def create_database():
+    with psycopg.connect(MAINTENANCE_URL, autocommit=True) as connection:
+        connection.execute(f"CREATE DATABASE {DATABASE_NAME}")
+    command.upgrade(build_alembic_config(), "head")
+
+
+def drop_database():
+    with psycopg.connect(MAINTENANCE_URL, autocommit=True) as connection:
+        connection.execute(f"DROP DATABASE {DATABASE_NAME} WITH (FORCE)")
+
+
+@cache
+def get_app():
+    return create_app(Settings(**SETTINGS), RecordingMailer(), MediaStorage(str(MEDIA_DIRECTORY)))
+
+
+def execute_sql(statement, parameters=None):
+    """Run `statement` as another writer of the database would, and return its rows."""
+    with psycopg.connect(DATABASE_URL) as connection:
+        cursor = connection.execute(statement, parameters)
+        return cursor.fetchall() if cursor.description else []

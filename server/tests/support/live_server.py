@@ -1,0 +1,46 @@
+"""The production entry point under gunicorn, on the test database."""
+
+import json
+import os
+import socket
+import subprocess
+import sys
+import time
+from contextlib import contextmanager
+
+import requests
+
+from tests.support.environment import SERVER_DIRECTORY, SETTINGS
+
+
+def wait_until(predicate, timeout_seconds=20):
+    deadline = time.monotonic() + timeout_seconds
+    while not predicate():
+        assert time.monotonic() < deadline, f"predicate stayed false for {timeout_seconds} s"
+        time.sleep(0.02)
+
+
+def build_process_environment(**overrides):
+    return os.environ | {
+        name.upper(): value if isinstance(value, str) else json.dumps(value)
+        for name, value in (SETTINGS | overrides).items()
+    }
+
+
+@contextmanager
+def run_live_server(**setting_overrides):
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        arguments = ["--bind", f"fd://{listener.fileno()}", "--graceful-timeout", "1"]
+        with subprocess.Popen(
+            [sys.executable, "-m", "gunicorn", *arguments, "baari.wsgi:app"],
+            cwd=SERVER_DIRECTORY,
+            env=build_process_environment(**setting_overrides),
+            pass_fds=[listener.fileno()],
+        ) as process:
+            try:
+                # The listening socket queues this request until the worker has started.
+                requests.get(f"{url}/health", timeout=60).raise_for_status()
+                yield url
+            finally:
+                process.terminate()
