@@ -1,0 +1,423 @@
+import { baseApi as api } from "../baseApi";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listAppointments: build.query<
+      ListAppointmentsApiResponse,
+      ListAppointmentsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    createAppointment: build.mutation<
+      CreateAppointmentApiResponse,
+      CreateAppointmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments`,
+        method: "POST",
+        body: queryArg.bookingRequest,
+      }),
+    }),
+    getAppointment: build.query<
+      GetAppointmentApiResponse,
+      GetAppointmentApiArg
+    >({
+      query: (queryArg) => ({ url: `/appointments/${queryArg.appointmentId}` }),
+    }),
+    checkInPatient: build.mutation<
+      CheckInPatientApiResponse,
+      CheckInPatientApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/check-in`,
+        method: "POST",
+      }),
+    }),
+    endConsultation: build.mutation<
+      EndConsultationApiResponse,
+      EndConsultationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/end`,
+        method: "POST",
+      }),
+    }),
+    markNoShow: build.mutation<MarkNoShowApiResponse, MarkNoShowApiArg>({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/no-show`,
+        method: "POST",
+      }),
+    }),
+    startConsultation: build.mutation<
+      StartConsultationApiResponse,
+      StartConsultationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/start`,
+        method: "POST",
+        body: queryArg.startRequest,
+      }),
+    }),
+    undoFinalStatus: build.mutation<
+      UndoFinalStatusApiResponse,
+      UndoFinalStatusApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/undo`,
+        method: "POST",
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/signin`,
+        method: "POST",
+        body: queryArg.signInRequest,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/signout`, method: "POST" }),
+    }),
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/signup`,
+        method: "POST",
+        body: queryArg.signUpRequest,
+      }),
+    }),
+    startEnrolment: build.mutation<
+      StartEnrolmentApiResponse,
+      StartEnrolmentApiArg
+    >({
+      query: () => ({ url: `/auth/totp/enrol`, method: "POST" }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/totp/verify`,
+        method: "POST",
+        body: queryArg.verifyCodeRequest,
+      }),
+    }),
+    listDoctors: build.query<ListDoctorsApiResponse, ListDoctorsApiArg>({
+      query: () => ({ url: `/doctors` }),
+    }),
+    checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    getCurrentMember: build.query<
+      GetCurrentMemberApiResponse,
+      GetCurrentMemberApiArg
+    >({
+      query: () => ({ url: `/me` }),
+    }),
+    searchPatients: build.query<
+      SearchPatientsApiResponse,
+      SearchPatientsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/patients/search`,
+        method: "POST",
+        body: queryArg.patientSearchRequest,
+      }),
+    }),
+    listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+      query: (queryArg) => ({
+        url: `/slots`,
+        params: {
+          doctorId: queryArg.doctorId,
+          date: queryArg.date,
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type ListAppointmentsApiResponse =
+  /** status 200 Successful response */ AppointmentList;
+export type ListAppointmentsApiArg = {
+  date: string;
+};
+export type CreateAppointmentApiResponse =
+  /** status 201 Successful response */ AppointmentView;
+export type CreateAppointmentApiArg = {
+  bookingRequest: BookingRequest;
+};
+export type GetAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type GetAppointmentApiArg = {
+  appointmentId: string;
+};
+export type CheckInPatientApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type CheckInPatientApiArg = {
+  appointmentId: string;
+};
+export type EndConsultationApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type EndConsultationApiArg = {
+  appointmentId: string;
+};
+export type MarkNoShowApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type MarkNoShowApiArg = {
+  appointmentId: string;
+};
+export type StartConsultationApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type StartConsultationApiArg = {
+  appointmentId: string;
+  startRequest: StartRequest;
+};
+export type UndoFinalStatusApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type UndoFinalStatusApiArg = {
+  appointmentId: string;
+};
+export type SignInApiResponse =
+  /** status 200 Successful response */ PasswordSession;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type SignUpApiResponse =
+  /** status 201 Successful response */ PasswordSession;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type StartEnrolmentApiResponse =
+  /** status 200 Successful response */ Enrolment;
+export type StartEnrolmentApiArg = void;
+export type VerifyCodeApiResponse =
+  /** status 200 Successful response */ FullSession;
+export type VerifyCodeApiArg = {
+  verifyCodeRequest: VerifyCodeRequest;
+};
+export type ListDoctorsApiResponse =
+  /** status 200 Successful response */ DoctorList;
+export type ListDoctorsApiArg = void;
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
+export type GetCurrentMemberApiResponse =
+  /** status 200 Successful response */ CurrentMember;
+export type GetCurrentMemberApiArg = void;
+export type SearchPatientsApiResponse =
+  /** status 200 Successful response */ PatientList;
+export type SearchPatientsApiArg = {
+  patientSearchRequest: PatientSearchRequest;
+};
+export type ListSlotsApiResponse =
+  /** status 200 Successful response */ SlotList;
+export type ListSlotsApiArg = {
+  doctorId: string;
+  date: string;
+};
+export type PaymentState =
+  "unpaid" | "paid_online" | "paid_counter" | "refunded";
+export type AppointmentSource = "app" | "walkin";
+export type AppointmentStatus =
+  | "booked"
+  | "checked_in"
+  | "in_consultation"
+  | "done"
+  | "no_show"
+  | "cancelled";
+export type AppointmentView = {
+  checkedInAt: string | null;
+  doctorId: string;
+  doctorName: string;
+  endedAt: string | null;
+  id: string;
+  isRefundDue: boolean;
+  noShowAllowedAfter: string;
+  patientId: string;
+  patientName: string;
+  paymentState: PaymentState;
+  queuePosition: number | null;
+  serviceDate: string;
+  slotId: string;
+  source: AppointmentSource;
+  startedAt: string | null;
+  startsAt: string;
+  status: AppointmentStatus;
+  token: number;
+  undoAllowedUntil: string | null;
+};
+export type AppointmentList = {
+  items: AppointmentView[];
+};
+export type ErrorResponse = {
+  code:
+    | "account_locked"
+    | "bad_request"
+    | "code_already_used"
+    | "database_unavailable"
+    | "doctor_busy"
+    | "email_taken"
+    | "forbidden"
+    | "id_conflict"
+    | "internal_error"
+    | "invalid_code"
+    | "invalid_credentials"
+    | "invalid_transition"
+    | "no_show_too_early"
+    | "not_found"
+    | "not_today"
+    | "payload_too_large"
+    | "rate_limited"
+    | "slot_taken"
+    | "slot_unavailable"
+    | "task_queue_unavailable"
+    | "unauthenticated"
+    | "undo_expired"
+    | "unsupported_image"
+    | "validation_failed";
+  currentAppointment?: AppointmentView | null;
+  fieldErrors?: {
+    [key: string]: string;
+  } | null;
+  message: string;
+  remainingAttemptCount?: number | null;
+  retryAfterSeconds?: number | null;
+};
+export type Sex = "f" | "m" | "other";
+export type PatientIdentity = {
+  birthYear: number;
+  name: string;
+  phone: string;
+  sex: Sex;
+};
+export type BookingRequest = {
+  id: string;
+  newPatient?: PatientIdentity | null;
+  patientId?: string | null;
+  shouldCheckIn: boolean;
+  slotId: string;
+};
+export type StartRequest = {
+  endAppointmentId?: string | null;
+};
+export type PasswordSession = {
+  accessToken: string;
+  isEnrolled: boolean;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type SignUpRequest = {
+  clinicName: string;
+  email: string;
+  password: string;
+};
+export type Enrolment = {
+  otpauthUrl: string;
+  secret: string;
+};
+export type FullSession = {
+  accessToken: string;
+};
+export type VerifyCodeRequest = {
+  code: string;
+  device: string;
+};
+export type DoctorView = {
+  active: boolean;
+  departmentId: string;
+  feePaise: number;
+  id: string;
+  name: string;
+  registrationNo: string;
+  specialty: string;
+  staffId: string | null;
+};
+export type DoctorList = {
+  items: DoctorView[];
+};
+export type ClinicStatus = "draft" | "live" | "suspended";
+export type ClinicSummary = {
+  gstRateBasisPoints: number;
+  id: string;
+  name: string;
+  status: ClinicStatus;
+};
+export type Permission =
+  | "run_consultations"
+  | "book_appointments"
+  | "undo_appointments"
+  | "show_waiting_room"
+  | "print_qr_codes"
+  | "view_patients"
+  | "edit_patients"
+  | "manage_reports"
+  | "create_recalls"
+  | "collect_payments"
+  | "view_accounts"
+  | "refund_payments"
+  | "manage_practice"
+  | "view_audit_log";
+export type Role = "admin" | "frontdesk" | "doctor" | "accounts";
+export type CurrentMember = {
+  clinic: ClinicSummary;
+  doctorId: string | null;
+  email: string;
+  id: string;
+  name: string;
+  permissions: Permission[];
+  role: Role;
+};
+export type PatientSummary = {
+  birthYear: number;
+  id: string;
+  name: string;
+  sex: Sex;
+};
+export type PatientList = {
+  items: PatientSummary[];
+};
+export type PatientSearchRequest = {
+  phone: string;
+};
+export type SlotState = "open" | "blocked" | "booked";
+export type SlotView = {
+  bookableUntil: string;
+  doctorId: string;
+  endsAt: string;
+  id: string;
+  startsAt: string;
+  state: SlotState;
+};
+export type SlotList = {
+  items: SlotView[];
+};
+export const {
+  useListAppointmentsQuery,
+  useLazyListAppointmentsQuery,
+  useCreateAppointmentMutation,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useCheckInPatientMutation,
+  useEndConsultationMutation,
+  useMarkNoShowMutation,
+  useStartConsultationMutation,
+  useUndoFinalStatusMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useSignUpMutation,
+  useStartEnrolmentMutation,
+  useVerifyCodeMutation,
+  useListDoctorsQuery,
+  useLazyListDoctorsQuery,
+  useCheckHealthQuery,
+  useLazyCheckHealthQuery,
+  useGetCurrentMemberQuery,
+  useLazyGetCurrentMemberQuery,
+  useSearchPatientsQuery,
+  useLazySearchPatientsQuery,
+  useListSlotsQuery,
+  useLazyListSlotsQuery,
+} = injectedRtkApi;
