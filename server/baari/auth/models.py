@@ -23,6 +23,12 @@ class SessionScope(StrEnum):
     WAITING_ROOM = "waiting_room"
 
 
+class CodePurpose(StrEnum):
+    PASSWORD_RESET = "password_reset"
+    RECOVERY = "recovery"  # Kept by the member.
+    AUTHENTICATOR_RESET = "authenticator_reset"  # Issued by an admin or the operator.
+
+
 class User(Model):
     __tablename__ = "user_account"
 
@@ -71,3 +77,17 @@ class Session(Model):
     created_at: Mapped[CreationTime]
     last_used_at: Mapped[datetime]
     expires_at: Mapped[datetime]
+
+
+class SingleUseCode(Model):
+    """Redeeming the code deletes the row."""
+
+    __tablename__ = "single_use_code"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("user_account.id", ondelete="CASCADE"), index=True
+    )
+    purpose: Mapped[CodePurpose]
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime | None]

@@ -6,7 +6,7 @@ from baari.auth.schemas import PasswordSession
 from baari.core.access import allow_public
 from baari.core.rate_limits import limiter
 from baari.registration import service
-from baari.registration.schemas import CurrentMember, SignUpRequest
+from baari.registration.schemas import CurrentMember, MemberNameRequest, SignUpRequest
 
 blueprint = APIBlueprint("registration", __name__)
 
@@ -24,4 +24,13 @@ def sign_up(body: SignUpRequest) -> PasswordSession:
 @require_scope(SessionScope.FULL)
 @blueprint.output(CurrentMember)
 def get_current_member() -> CurrentMember:
+    return service.get_current_member(get_actor())
+
+
+@blueprint.patch("/me")
+@require_scope(SessionScope.FULL)
+@blueprint.input(MemberNameRequest, arg_name="body")
+@blueprint.output(CurrentMember)
+def update_current_member(body: MemberNameRequest) -> CurrentMember:
+    service.rename_member(get_actor(), body.name)
     return service.get_current_member(get_actor())

@@ -13,6 +13,10 @@ class SignUpRequest(Schema):
     clinic_name: RequiredLine
 
 
+class MemberNameRequest(Schema):
+    name: RequiredLine
+
+
 class ClinicSummary(Schema):
     id: UUID
     name: str

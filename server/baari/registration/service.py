@@ -41,3 +41,7 @@ def get_current_member(actor: Actor) -> CurrentMember:
         doctor_id=doctor_id,
         clinic=clinic,
     )
+
+
+def rename_member(actor: Actor, name: str) -> None:
+    db.session.get_one(StaffMember, actor.staff_id).name = name

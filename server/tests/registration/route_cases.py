@@ -3,4 +3,5 @@ from tests.support.route_cases import ALL_ROLES, RouteCase
 ROUTE_CASES = {
     "sign_up": RouteCase(ALL_ROLES, is_public=True),
     "get_current_member": RouteCase(ALL_ROLES),
+    "update_current_member": RouteCase(ALL_ROLES),
 }

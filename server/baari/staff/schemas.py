@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID
+
+from baari.auth.models import Role
+from baari.core.schemas import Schema
+
+
+class StaffMemberView(Schema):
+    id: UUID
+    name: str
+    email: str
+    role: Role
+    active: bool
+    has_authenticator: bool
+
+
+class InvitationView(Schema):
+    id: UUID
+    email: str
+    role: Role
+    expires_at: datetime
+
+
+class StaffList(Schema):
+    items: list[StaffMemberView]
+    invitations: list[InvitationView]
