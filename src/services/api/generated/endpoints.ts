@@ -113,6 +113,16 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/me` }),
     }),
+    updateCurrentMember: build.mutation<
+      UpdateCurrentMemberApiResponse,
+      UpdateCurrentMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PATCH",
+        body: queryArg.memberNameRequest,
+      }),
+    }),
     searchPatients: build.query<
       SearchPatientsApiResponse,
       SearchPatientsApiArg
@@ -131,6 +141,9 @@ const injectedRtkApi = api.injectEndpoints({
           date: queryArg.date,
         },
       }),
+    }),
+    listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
+      query: () => ({ url: `/staff` }),
     }),
   }),
   overrideExisting: false,
@@ -205,6 +218,11 @@ export type CheckHealthApiArg = void;
 export type GetCurrentMemberApiResponse =
   /** status 200 Successful response */ CurrentMember;
 export type GetCurrentMemberApiArg = void;
+export type UpdateCurrentMemberApiResponse =
+  /** status 200 Successful response */ CurrentMember;
+export type UpdateCurrentMemberApiArg = {
+  memberNameRequest: MemberNameRequest;
+};
 export type SearchPatientsApiResponse =
   /** status 200 Successful response */ PatientList;
 export type SearchPatientsApiArg = {
@@ -216,6 +234,9 @@ export type ListSlotsApiArg = {
   doctorId: string;
   date: string;
 };
+export type ListStaffApiResponse =
+  /** status 200 Successful response */ StaffList;
+export type ListStaffApiArg = void;
 export type PaymentState =
   "unpaid" | "paid_online" | "paid_counter" | "refunded";
 export type AppointmentSource = "app" | "walkin";
@@ -370,6 +391,9 @@ export type CurrentMember = {
   permissions: Permission[];
   role: Role;
 };
+export type MemberNameRequest = {
+  name: string;
+};
 export type PatientSummary = {
   birthYear: number;
   id: string;
@@ -394,6 +418,24 @@ export type SlotView = {
 export type SlotList = {
   items: SlotView[];
 };
+export type InvitationView = {
+  email: string;
+  expiresAt: string;
+  id: string;
+  role: Role;
+};
+export type StaffMemberView = {
+  active: boolean;
+  email: string;
+  hasAuthenticator: boolean;
+  id: string;
+  name: string;
+  role: Role;
+};
+export type StaffList = {
+  invitations: InvitationView[];
+  items: StaffMemberView[];
+};
 export const {
   useListAppointmentsQuery,
   useLazyListAppointmentsQuery,
@@ -416,8 +458,11 @@ export const {
   useLazyCheckHealthQuery,
   useGetCurrentMemberQuery,
   useLazyGetCurrentMemberQuery,
+  useUpdateCurrentMemberMutation,
   useSearchPatientsQuery,
   useLazySearchPatientsQuery,
   useListSlotsQuery,
   useLazyListSlotsQuery,
+  useListStaffQuery,
+  useLazyListStaffQuery,
 } = injectedRtkApi;
