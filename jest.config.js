@@ -3,6 +3,7 @@ const esModulePackages = [
   '@react-navigation',
   '@gorhom',
   '@noble',
+  '@sentry',
   '@shopify/flash-list',
   'gifted-charts-core',
   'uuid',

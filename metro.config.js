@@ -1,11 +1,13 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Keeps the Python environment and the dev server's data out of the watcher.
+  resolver: { blockList: /[/\\](\.venv|\.data)[/\\]/ },
+});
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Adds debug ids for source maps and omits Sentry's browser-only packages.
+module.exports = withSentryConfig(config, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});
