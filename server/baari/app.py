@@ -12,7 +12,7 @@ from baari.core.access import enforce_access_rule
 from baari.core.database import build_engine_url, db
 from baari.core.error_handlers import register_error_handlers
 from baari.core.health import blueprint as health
-from baari.core.images import raise_multipart_size_limit
+from baari.core.images import prepare_multipart_request
 from baari.core.mail import Mailer
 from baari.core.media import MediaStorage
 from baari.core.rate_limits import limiter
@@ -88,5 +88,5 @@ def create_app(settings: Settings, mailer: Mailer, media_storage: MediaStorage) 
     create_socketio(app)
     register_error_handlers(app)
     app.before_request(enforce_access_rule)
-    app.before_request(raise_multipart_size_limit)
+    app.before_request(prepare_multipart_request)
     return app

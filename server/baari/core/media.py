@@ -4,9 +4,13 @@ from typing import cast
 from uuid import uuid4
 
 import fsspec
-from flask import current_app
+from apiflask import FileSchema
+from flask import Response, current_app
 
 from baari.core.encryption import decrypt_bytes, encrypt_bytes
+
+# For a view that returns `build_image_response`: `output(IMAGE_SCHEMA, content_type="image/*")`.
+IMAGE_SCHEMA = FileSchema(type="string", format="binary")
 
 
 class MediaStorage:
@@ -28,3 +32,12 @@ class MediaStorage:
 
 def get_media_storage() -> MediaStorage:
     return cast(MediaStorage, current_app.extensions["media_storage"])
+
+
+def build_image_response(object_key: str, mime_type: str) -> Response:
+    """The caller must already have authorised `object_key`. No cache may keep the response."""
+    return Response(
+        get_media_storage().read_object(object_key),
+        mimetype=mime_type,
+        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+    )
