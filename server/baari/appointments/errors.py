@@ -41,3 +41,10 @@ class NoShowTooEarlyError(ApiError):
 class UndoExpiredError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "undo_expired"
+
+
+class AppointmentMovedError(ApiError):
+    """Another request rescheduled the appointment first."""
+
+    status = HTTPStatus.CONFLICT
+    code = "appointment_moved"

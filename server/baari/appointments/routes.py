@@ -2,14 +2,17 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from baari.appointments import booking, queries, transitions
+from baari.appointments import booking, queries, rescheduling, transitions, waiting_queue
 from baari.appointments.models import AppointmentSource
 from baari.appointments.schemas import (
     AppointmentList,
     AppointmentQuery,
     AppointmentView,
     BookingRequest,
+    CancelRequest,
+    RescheduleRequest,
     StartRequest,
+    WaitEstimate,
 )
 from baari.auth.guards import get_actor, require_permission
 from baari.auth.permissions import Permission
@@ -80,3 +83,36 @@ def mark_no_show(appointment_id: UUID) -> AppointmentView:
 def undo_final_status(appointment_id: UUID) -> AppointmentView:
     transitions.undo_final_status(get_actor(), appointment_id)
     return queries.get_view(appointment_id)
+
+
+@blueprint.post("/<uuid:appointment_id>/cancel")
+@require_permission(Permission.BOOK_APPOINTMENTS)
+@blueprint.input(CancelRequest, arg_name="body")
+@blueprint.output(AppointmentView)
+def cancel_appointment(appointment_id: UUID, body: CancelRequest) -> AppointmentView:
+    rescheduling.cancel_appointment(get_actor().clinic_id, appointment_id, body)
+    return queries.get_view(appointment_id)
+
+
+@blueprint.post("/<uuid:appointment_id>/reschedule")
+@require_permission(Permission.BOOK_APPOINTMENTS)
+@blueprint.input(RescheduleRequest, arg_name="body")
+@blueprint.output(AppointmentView)
+def reschedule_appointment(appointment_id: UUID, body: RescheduleRequest) -> AppointmentView:
+    rescheduling.reschedule_appointment(get_actor().clinic_id, appointment_id, body)
+    return queries.get_view(appointment_id)
+
+
+@blueprint.post("/<uuid:appointment_id>/move-to-end")
+@require_permission(Permission.RUN_CONSULTATIONS)
+@blueprint.output(AppointmentView)
+def move_to_queue_end(appointment_id: UUID) -> AppointmentView:
+    waiting_queue.move_to_queue_end(get_actor(), appointment_id)
+    return queries.get_view(appointment_id)
+
+
+@blueprint.get("/<uuid:appointment_id>/wait-estimate")
+@require_permission(Permission.RUN_CONSULTATIONS)
+@blueprint.output(WaitEstimate)
+def get_wait_estimate(appointment_id: UUID) -> WaitEstimate:
+    return waiting_queue.estimate_wait(get_actor(), appointment_id)

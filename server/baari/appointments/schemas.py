@@ -56,3 +56,19 @@ class BookingRequest(Schema):
 class StartRequest(Schema):
     # The doctor's current consultation, which the user has agreed to end.
     end_appointment_id: UUID | None = None
+
+
+class CancelRequest(Schema):
+    # Leaves the released slot blocked instead of open.
+    should_block_slot: bool = False
+    # The slot that the user saw. The request is refused if the appointment has left it.
+    expected_slot_id: UUID | None = None
+
+
+class RescheduleRequest(CancelRequest):
+    slot_id: UUID
+
+
+class WaitEstimate(Schema):
+    ahead_count: int
+    wait_minutes: int

@@ -22,6 +22,12 @@ def build_booking_request(clinic):
     return {"path": "/appointments", "json": body}
 
 
+def build_reschedule_request(clinic):
+    doctor = create_doctor(clinic)
+    path = f"/appointments/{create_appointment(doctor).id}/reschedule"
+    return {"path": path, "json": {"slotId": create_slot(doctor).id}}
+
+
 def create_action_case(roles, suffix, status):
     def build_request(clinic):
         appointment = create_appointment(
@@ -44,4 +50,8 @@ ROUTE_CASES = {
     "end_consultation": create_action_case(CLINICAL_ROLES, "/end", "in_consultation"),
     "mark_no_show": create_action_case(CLINICAL_ROLES, "/no-show", "booked"),
     "undo_final_status": create_action_case(ADMIN, "/undo", "done"),
+    "cancel_appointment": create_action_case(DESK_ROLES, "/cancel", "booked"),
+    "reschedule_appointment": RouteCase(DESK_ROLES, build_reschedule_request),
+    "move_to_queue_end": create_action_case(CLINICAL_ROLES, "/move-to-end", "checked_in"),
+    "get_wait_estimate": create_action_case(CLINICAL_ROLES, "/wait-estimate", "checked_in"),
 }

@@ -1,11 +1,8 @@
 import pytest
 
+from tests.appointments.actions import post_action
 from tests.support.clients import create_role_client, run_concurrently
 from tests.support.factories import create_appointment, parse_ist, reload_entity
-
-
-def post_action(client, appointment, action, **body):
-    return client.post(f"/appointments/{appointment.id}/{action}", json=body)
 
 
 @pytest.mark.parametrize(

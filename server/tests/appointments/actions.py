@@ -1,0 +1,2 @@
+def post_action(client, appointment, action, **body):
+    return client.post(f"/appointments/{appointment.id}/{action}", json=body)
