@@ -19,6 +19,7 @@ class ErrorResponse(Schema):
     remaining_attempt_count: int | None = None
     retry_after_seconds: int | None = None
     current_appointment: AppointmentView | None = None
+    session_scope: str | None = None
 
 
 def build_error_schema() -> dict[str, Any]:

@@ -1,11 +1,23 @@
 from http import HTTPStatus
 
+from baari.auth.models import SessionScope
 from baari.core.errors import ApiError
 
 
 class InvalidCredentialsError(ApiError):
     status = HTTPStatus.UNAUTHORIZED
     code = "invalid_credentials"
+
+
+class WrongScopeError(ApiError):
+    """Names the session's scope, so that a client that missed a change of scope can follow it."""
+
+    status = HTTPStatus.FORBIDDEN
+    code = "wrong_scope"
+
+    def __init__(self, scope: SessionScope, *allowed_scopes: SessionScope) -> None:
+        message = f"session scope must be {' or '.join(allowed_scopes)}, got {scope}"
+        super().__init__(message, session_scope=scope)
 
 
 class EmailTakenError(ApiError):

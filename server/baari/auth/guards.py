@@ -5,6 +5,7 @@ from typing import cast
 
 from flask import g, request
 
+from baari.auth.errors import WrongScopeError
 from baari.auth.models import SessionScope
 from baari.auth.permissions import ROLE_PERMISSIONS, Permission
 from baari.auth.sessions import Actor, authenticate_token
@@ -22,7 +23,7 @@ def authenticate_request(*scopes: SessionScope) -> None:
         raise UnauthenticatedError("Authorization header must hold a bearer token")
     actor = authenticate_token(authorization.token)
     if actor.scope not in scopes:
-        raise ForbiddenError(f"session scope must be {' or '.join(scopes)}, got {actor.scope}")
+        raise WrongScopeError(actor.scope, *scopes)
     g.actor = actor
 
 
