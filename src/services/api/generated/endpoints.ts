@@ -28,6 +28,16 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({ url: `/appointments/${queryArg.appointmentId}` }),
     }),
+    cancelAppointment: build.mutation<
+      CancelAppointmentApiResponse,
+      CancelAppointmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/cancel`,
+        method: "POST",
+        body: queryArg.cancelRequest,
+      }),
+    }),
     checkInPatient: build.mutation<
       CheckInPatientApiResponse,
       CheckInPatientApiArg
@@ -46,10 +56,29 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    moveToQueueEnd: build.mutation<
+      MoveToQueueEndApiResponse,
+      MoveToQueueEndApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/move-to-end`,
+        method: "POST",
+      }),
+    }),
     markNoShow: build.mutation<MarkNoShowApiResponse, MarkNoShowApiArg>({
       query: (queryArg) => ({
         url: `/appointments/${queryArg.appointmentId}/no-show`,
         method: "POST",
+      }),
+    }),
+    rescheduleAppointment: build.mutation<
+      RescheduleAppointmentApiResponse,
+      RescheduleAppointmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/reschedule`,
+        method: "POST",
+        body: queryArg.rescheduleRequest,
       }),
     }),
     startConsultation: build.mutation<
@@ -69,6 +98,14 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/appointments/${queryArg.appointmentId}/undo`,
         method: "POST",
+      }),
+    }),
+    getWaitEstimate: build.query<
+      GetWaitEstimateApiResponse,
+      GetWaitEstimateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/wait-estimate`,
       }),
     }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
@@ -145,6 +182,32 @@ const injectedRtkApi = api.injectEndpoints({
     listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
       query: () => ({ url: `/staff` }),
     }),
+    getWaitingRoom: build.query<
+      GetWaitingRoomApiResponse,
+      GetWaitingRoomApiArg
+    >({
+      query: () => ({ url: `/waiting-room` }),
+    }),
+    exitWaitingRoom: build.mutation<
+      ExitWaitingRoomApiResponse,
+      ExitWaitingRoomApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/waiting-room/exit`,
+        method: "POST",
+        body: queryArg.exitPinRequest,
+      }),
+    }),
+    openWaitingRoom: build.mutation<
+      OpenWaitingRoomApiResponse,
+      OpenWaitingRoomApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/waiting-room/open`,
+        method: "POST",
+        body: queryArg.exitPinRequest,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -164,6 +227,12 @@ export type GetAppointmentApiResponse =
 export type GetAppointmentApiArg = {
   appointmentId: string;
 };
+export type CancelAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type CancelAppointmentApiArg = {
+  appointmentId: string;
+  cancelRequest: CancelRequest;
+};
 export type CheckInPatientApiResponse =
   /** status 200 Successful response */ AppointmentView;
 export type CheckInPatientApiArg = {
@@ -174,10 +243,21 @@ export type EndConsultationApiResponse =
 export type EndConsultationApiArg = {
   appointmentId: string;
 };
+export type MoveToQueueEndApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type MoveToQueueEndApiArg = {
+  appointmentId: string;
+};
 export type MarkNoShowApiResponse =
   /** status 200 Successful response */ AppointmentView;
 export type MarkNoShowApiArg = {
   appointmentId: string;
+};
+export type RescheduleAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentView;
+export type RescheduleAppointmentApiArg = {
+  appointmentId: string;
+  rescheduleRequest: RescheduleRequest;
 };
 export type StartConsultationApiResponse =
   /** status 200 Successful response */ AppointmentView;
@@ -188,6 +268,11 @@ export type StartConsultationApiArg = {
 export type UndoFinalStatusApiResponse =
   /** status 200 Successful response */ AppointmentView;
 export type UndoFinalStatusApiArg = {
+  appointmentId: string;
+};
+export type GetWaitEstimateApiResponse =
+  /** status 200 Successful response */ WaitEstimate;
+export type GetWaitEstimateApiArg = {
   appointmentId: string;
 };
 export type SignInApiResponse =
@@ -237,6 +322,17 @@ export type ListSlotsApiArg = {
 export type ListStaffApiResponse =
   /** status 200 Successful response */ StaffList;
 export type ListStaffApiArg = void;
+export type GetWaitingRoomApiResponse =
+  /** status 200 Successful response */ WaitingRoomBoard;
+export type GetWaitingRoomApiArg = void;
+export type ExitWaitingRoomApiResponse = unknown;
+export type ExitWaitingRoomApiArg = {
+  exitPinRequest: ExitPinRequest;
+};
+export type OpenWaitingRoomApiResponse = unknown;
+export type OpenWaitingRoomApiArg = {
+  exitPinRequest: ExitPinRequest;
+};
 export type PaymentState =
   "unpaid" | "paid_online" | "paid_counter" | "refunded";
 export type AppointmentSource = "app" | "walkin";
@@ -274,6 +370,7 @@ export type AppointmentList = {
 export type ErrorResponse = {
   code:
     | "account_locked"
+    | "appointment_moved"
     | "bad_request"
     | "code_already_used"
     | "database_unavailable"
@@ -284,6 +381,7 @@ export type ErrorResponse = {
     | "internal_error"
     | "invalid_code"
     | "invalid_credentials"
+    | "invalid_exit_pin"
     | "invalid_transition"
     | "no_show_too_early"
     | "not_found"
@@ -296,7 +394,8 @@ export type ErrorResponse = {
     | "unauthenticated"
     | "undo_expired"
     | "unsupported_image"
-    | "validation_failed";
+    | "validation_failed"
+    | "wrong_scope";
   currentAppointment?: AppointmentView | null;
   fieldErrors?: {
     [key: string]: string;
@@ -304,6 +403,7 @@ export type ErrorResponse = {
   message: string;
   remainingAttemptCount?: number | null;
   retryAfterSeconds?: number | null;
+  sessionScope?: string | null;
 };
 export type Sex = "f" | "m" | "other";
 export type PatientIdentity = {
@@ -319,8 +419,21 @@ export type BookingRequest = {
   shouldCheckIn: boolean;
   slotId: string;
 };
+export type CancelRequest = {
+  expectedSlotId?: string | null;
+  shouldBlockSlot?: boolean;
+};
+export type RescheduleRequest = {
+  expectedSlotId?: string | null;
+  shouldBlockSlot?: boolean;
+  slotId: string;
+};
 export type StartRequest = {
   endAppointmentId?: string | null;
+};
+export type WaitEstimate = {
+  aheadCount: number;
+  waitMinutes: number;
 };
 export type PasswordSession = {
   accessToken: string;
@@ -436,17 +549,41 @@ export type StaffList = {
   invitations: InvitationView[];
   items: StaffMemberView[];
 };
+export type WaitingRoomPatient = {
+  initials: string;
+  startedAt: string | null;
+  token: number;
+};
+export type WaitingRoomDoctor = {
+  currentPatient: WaitingRoomPatient | null;
+  id: string;
+  name: string;
+  specialty: string;
+  waitingPatients: WaitingRoomPatient[];
+};
+export type WaitingRoomBoard = {
+  clinicName: string;
+  doctors: WaitingRoomDoctor[];
+};
+export type ExitPinRequest = {
+  exitPin: string;
+};
 export const {
   useListAppointmentsQuery,
   useLazyListAppointmentsQuery,
   useCreateAppointmentMutation,
   useGetAppointmentQuery,
   useLazyGetAppointmentQuery,
+  useCancelAppointmentMutation,
   useCheckInPatientMutation,
   useEndConsultationMutation,
+  useMoveToQueueEndMutation,
   useMarkNoShowMutation,
+  useRescheduleAppointmentMutation,
   useStartConsultationMutation,
   useUndoFinalStatusMutation,
+  useGetWaitEstimateQuery,
+  useLazyGetWaitEstimateQuery,
   useSignInMutation,
   useSignOutMutation,
   useSignUpMutation,
@@ -465,4 +602,8 @@ export const {
   useLazyListSlotsQuery,
   useListStaffQuery,
   useLazyListStaffQuery,
+  useGetWaitingRoomQuery,
+  useLazyGetWaitingRoomQuery,
+  useExitWaitingRoomMutation,
+  useOpenWaitingRoomMutation,
 } = injectedRtkApi;
