@@ -3,6 +3,7 @@ from flask.typing import ResponseReturnValue
 from flask_mail import Mail
 
 from baari.appointments.routes import blueprint as appointments
+from baari.appointments.schedule_routes import blueprint as schedule
 from baari.audit.routes import blueprint as audit
 from baari.auth.routes import blueprint as auth
 from baari.billing.routes import blueprint as billing
@@ -39,6 +40,7 @@ BLUEPRINTS = (
     doctors,
     slots,
     appointments,
+    schedule,
     billing,
     reports,
     recalls,

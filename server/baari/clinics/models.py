@@ -3,6 +3,7 @@ from enum import StrEnum
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from baari.config import get_settings
 from baari.core.database import CreationTime, Model, PrimaryKey
 
 DEFAULT_GST_RATE_BASIS_POINTS = 1800
@@ -32,3 +33,8 @@ class Clinic(Model):
     gst_rate_basis_points: Mapped[int] = mapped_column(default=DEFAULT_GST_RATE_BASIS_POINTS)
     is_gst_rate_confirmed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
+
+    @property
+    def booking_url(self) -> str:
+        """The clinic's page in the patient app."""
+        return f"{get_settings().patient_app_url.rstrip('/')}/clinics/{self.id}"

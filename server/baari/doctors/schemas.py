@@ -1,6 +1,13 @@
+from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from baari.core.schemas import Schema
+from pydantic import Field
+
+from baari.clinics.models import ClinicStatus
+from baari.core.schemas import RequiredLine, Schema
+
+MAX_FEE_PAISE = 10_000_000
 
 
 class DoctorView(Schema):
@@ -16,3 +23,37 @@ class DoctorView(Schema):
 
 class DoctorList(Schema):
     items: list[DoctorView]
+
+
+class DoctorRequest(Schema):
+    name: RequiredLine
+    specialty: RequiredLine
+    department_id: UUID
+    registration_no: RequiredLine
+    fee_paise: Annotated[int, Field(ge=0, le=MAX_FEE_PAISE)]
+    staff_id: UUID | None = None
+
+
+class DepartmentView(Schema):
+    id: UUID
+    name: str
+
+
+class DepartmentList(Schema):
+    items: list[DepartmentView]
+
+
+class DepartmentRequest(Schema):
+    name: RequiredLine
+
+
+class SetupItem(StrEnum):
+    NAME = "name"
+    ADDRESS = "address"
+    REGISTRATION_NO = "registrationNo"
+    DOCTOR = "doctor"
+
+
+class SetupChecklist(Schema):
+    status: ClinicStatus
+    missing_items: list[SetupItem]

@@ -2,13 +2,18 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, func, select
 
-from baari.core.clock import get_day_bounds
-from baari.core.database import db, fetch_one
+from baari.core.clock import get_day_bounds, get_now, to_ist_date
+from baari.core.database import db, fetch_one, lock_one
 from baari.doctors.models import Doctor
 from baari.doctors.service import get_doctor
-from baari.slots.models import Slot
+from baari.slots.errors import SlotBookedError
+from baari.slots.intervals import Interval
+from baari.slots.models import Slot, SlotState
+
+# The expression that the exclusion constraint indexes.
+SLOT_RANGE = func.tstzrange(Slot.starts_at, Slot.ends_at)
 
 
 def list_slots(clinic_id: UUID, doctor_id: UUID, service_date: date) -> Sequence[Slot]:
@@ -21,7 +26,41 @@ def list_slots(clinic_id: UUID, doctor_id: UUID, service_date: date) -> Sequence
     ).all()
 
 
+def select_slot(clinic_id: UUID, slot_id: UUID) -> Select[Slot]:
+    clinic_doctor_ids = select(Doctor.id).where(Doctor.clinic_id == clinic_id)
+    return select(Slot).where(Slot.id == slot_id, Slot.doctor_id.in_(clinic_doctor_ids))
+
+
 def get_slot(clinic_id: UUID, slot_id: UUID) -> Slot:
-    return fetch_one(
-        select(Slot).join(Doctor).where(Slot.id == slot_id, Doctor.clinic_id == clinic_id)
+    return fetch_one(select_slot(clinic_id, slot_id))
+
+
+def set_slot_state(clinic_id: UUID, slot_id: UUID, state: SlotState) -> Slot:
+    slot = lock_one(select_slot(clinic_id, slot_id))
+    if slot.state is SlotState.BOOKED:
+        raise SlotBookedError(f"slot {slot_id} is booked")
+    slot.state = state
+    return slot
+
+
+def get_states_by_interval(doctor_id: UUID, bounds: Interval) -> dict[Interval, SlotState]:
+    """Return the doctor's slots that overlap `bounds`, in time order."""
+    rows = db.session.execute(
+        select(Slot.starts_at, Slot.ends_at, Slot.state)
+        .where(Slot.doctor_id == doctor_id, SLOT_RANGE.op("&&")(func.tstzrange(*bounds)))
+        .order_by(Slot.starts_at)
     )
+    return {Interval(starts_at, ends_at): state for starts_at, ends_at, state in rows}
+
+
+def get_last_slot_date(clinic_id: UUID) -> date | None:
+    last_start = (
+        select(func.max(Slot.starts_at))
+        .where(Slot.doctor_id == Doctor.id, Slot.state != SlotState.BLOCKED)
+        .where(Slot.ends_at > get_now())
+        .scalar_subquery()
+    )
+    starts_at = db.session.scalar(
+        select(func.max(last_start)).where(Doctor.clinic_id == clinic_id, Doctor.active)
+    )
+    return to_ist_date(starts_at) if starts_at else None

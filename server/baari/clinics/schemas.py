@@ -1,0 +1,36 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from baari.clinics.models import ClinicStatus
+from baari.clinics.validation import normalize_gstin, normalize_pincode
+from baari.core.schemas import OptionalLine, Paragraph, Phone, RequiredLine, Schema
+
+
+class ClinicView(Schema):
+    id: UUID
+    name: str
+    address: str
+    city: str
+    pincode: str | None
+    registration_no: str
+    gstin: str | None
+    phone: str | None
+    status: ClinicStatus
+    gst_rate_basis_points: int
+    is_gst_rate_confirmed: bool
+    booking_url: str
+
+
+class ClinicPatch(Schema):
+    """An omitted field keeps its stored value; the defaults here are never written."""
+
+    name: RequiredLine = ""
+    address: Paragraph = ""
+    city: OptionalLine = ""
+    pincode: Annotated[str, AfterValidator(normalize_pincode)] | None = None
+    registration_no: OptionalLine = ""
+    gstin: Annotated[str, AfterValidator(normalize_gstin)] | None = None
+    phone: Phone | None = None
+    gst_rate_basis_points: Annotated[int, Field(ge=0, le=10_000)] = 0
