@@ -138,8 +138,99 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.verifyCodeRequest,
       }),
     }),
+    getClinic: build.query<GetClinicApiResponse, GetClinicApiArg>({
+      query: () => ({ url: `/clinic` }),
+    }),
+    updateClinic: build.mutation<UpdateClinicApiResponse, UpdateClinicApiArg>({
+      query: (queryArg) => ({
+        url: `/clinic`,
+        method: "PATCH",
+        body: queryArg.clinicPatch,
+      }),
+    }),
+    getSetupChecklist: build.query<
+      GetSetupChecklistApiResponse,
+      GetSetupChecklistApiArg
+    >({
+      query: () => ({ url: `/clinic/setup` }),
+    }),
+    listDepartments: build.query<
+      ListDepartmentsApiResponse,
+      ListDepartmentsApiArg
+    >({
+      query: () => ({ url: `/departments` }),
+    }),
+    createDepartment: build.mutation<
+      CreateDepartmentApiResponse,
+      CreateDepartmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/departments`,
+        method: "POST",
+        body: queryArg.departmentRequest,
+      }),
+    }),
+    deleteDepartment: build.mutation<
+      DeleteDepartmentApiResponse,
+      DeleteDepartmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/departments/${queryArg.departmentId}`,
+        method: "DELETE",
+      }),
+    }),
+    renameDepartment: build.mutation<
+      RenameDepartmentApiResponse,
+      RenameDepartmentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/departments/${queryArg.departmentId}`,
+        method: "PATCH",
+        body: queryArg.departmentRequest,
+      }),
+    }),
     listDoctors: build.query<ListDoctorsApiResponse, ListDoctorsApiArg>({
       query: () => ({ url: `/doctors` }),
+    }),
+    createDoctor: build.mutation<CreateDoctorApiResponse, CreateDoctorApiArg>({
+      query: (queryArg) => ({
+        url: `/doctors`,
+        method: "POST",
+        body: queryArg.doctorRequest,
+      }),
+    }),
+    updateDoctor: build.mutation<UpdateDoctorApiResponse, UpdateDoctorApiArg>({
+      query: (queryArg) => ({
+        url: `/doctors/${queryArg.doctorId}`,
+        method: "PUT",
+        body: queryArg.doctorRequest,
+      }),
+    }),
+    deactivateDoctor: build.mutation<
+      DeactivateDoctorApiResponse,
+      DeactivateDoctorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/doctors/${queryArg.doctorId}/deactivate`,
+        method: "POST",
+      }),
+    }),
+    reactivateDoctor: build.mutation<
+      ReactivateDoctorApiResponse,
+      ReactivateDoctorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/doctors/${queryArg.doctorId}/reactivate`,
+        method: "POST",
+      }),
+    }),
+    listUpcomingAppointments: build.query<
+      ListUpcomingAppointmentsApiResponse,
+      ListUpcomingAppointmentsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/doctors/${queryArg.doctorId}/upcoming-appointments`,
+      }),
     }),
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
@@ -177,6 +268,54 @@ const injectedRtkApi = api.injectEndpoints({
           doctorId: queryArg.doctorId,
           date: queryArg.date,
         },
+      }),
+    }),
+    applyBulkSlots: build.mutation<
+      ApplyBulkSlotsApiResponse,
+      ApplyBulkSlotsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/slots/bulk`,
+        method: "POST",
+        body: queryArg.bulkSlotRequest,
+      }),
+    }),
+    previewBulkSlots: build.mutation<
+      PreviewBulkSlotsApiResponse,
+      PreviewBulkSlotsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/slots/bulk/preview`,
+        method: "POST",
+        body: queryArg.bulkSlotRequest,
+      }),
+    }),
+    createExtraSlot: build.mutation<
+      CreateExtraSlotApiResponse,
+      CreateExtraSlotApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/slots/extra`,
+        method: "POST",
+        body: queryArg.extraSlotRequest,
+      }),
+    }),
+    getSlotSummary: build.query<
+      GetSlotSummaryApiResponse,
+      GetSlotSummaryApiArg
+    >({
+      query: () => ({ url: `/slots/summary` }),
+    }),
+    blockSlot: build.mutation<BlockSlotApiResponse, BlockSlotApiArg>({
+      query: (queryArg) => ({
+        url: `/slots/${queryArg.slotId}/block`,
+        method: "POST",
+      }),
+    }),
+    unblockSlot: build.mutation<UnblockSlotApiResponse, UnblockSlotApiArg>({
+      query: (queryArg) => ({
+        url: `/slots/${queryArg.slotId}/unblock`,
+        method: "POST",
       }),
     }),
     listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
@@ -295,9 +434,64 @@ export type VerifyCodeApiResponse =
 export type VerifyCodeApiArg = {
   verifyCodeRequest: VerifyCodeRequest;
 };
+export type GetClinicApiResponse =
+  /** status 200 Successful response */ ClinicView;
+export type GetClinicApiArg = void;
+export type UpdateClinicApiResponse =
+  /** status 200 Successful response */ ClinicView;
+export type UpdateClinicApiArg = {
+  clinicPatch: ClinicPatch;
+};
+export type GetSetupChecklistApiResponse =
+  /** status 200 Successful response */ SetupChecklist;
+export type GetSetupChecklistApiArg = void;
+export type ListDepartmentsApiResponse =
+  /** status 200 Successful response */ DepartmentList;
+export type ListDepartmentsApiArg = void;
+export type CreateDepartmentApiResponse =
+  /** status 201 Successful response */ DepartmentView;
+export type CreateDepartmentApiArg = {
+  departmentRequest: DepartmentRequest;
+};
+export type DeleteDepartmentApiResponse = unknown;
+export type DeleteDepartmentApiArg = {
+  departmentId: string;
+};
+export type RenameDepartmentApiResponse =
+  /** status 200 Successful response */ DepartmentView;
+export type RenameDepartmentApiArg = {
+  departmentId: string;
+  departmentRequest: DepartmentRequest;
+};
 export type ListDoctorsApiResponse =
   /** status 200 Successful response */ DoctorList;
 export type ListDoctorsApiArg = void;
+export type CreateDoctorApiResponse =
+  /** status 201 Successful response */ DoctorView;
+export type CreateDoctorApiArg = {
+  doctorRequest: DoctorRequest;
+};
+export type UpdateDoctorApiResponse =
+  /** status 200 Successful response */ DoctorView;
+export type UpdateDoctorApiArg = {
+  doctorId: string;
+  doctorRequest: DoctorRequest;
+};
+export type DeactivateDoctorApiResponse =
+  /** status 200 Successful response */ DoctorView;
+export type DeactivateDoctorApiArg = {
+  doctorId: string;
+};
+export type ReactivateDoctorApiResponse =
+  /** status 200 Successful response */ DoctorView;
+export type ReactivateDoctorApiArg = {
+  doctorId: string;
+};
+export type ListUpcomingAppointmentsApiResponse =
+  /** status 200 Successful response */ AppointmentList;
+export type ListUpcomingAppointmentsApiArg = {
+  doctorId: string;
+};
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetCurrentMemberApiResponse =
@@ -318,6 +512,34 @@ export type ListSlotsApiResponse =
 export type ListSlotsApiArg = {
   doctorId: string;
   date: string;
+};
+export type ApplyBulkSlotsApiResponse =
+  /** status 200 Successful response */ BulkSlotResult;
+export type ApplyBulkSlotsApiArg = {
+  bulkSlotRequest: BulkSlotRequest;
+};
+export type PreviewBulkSlotsApiResponse =
+  /** status 200 Successful response */ BulkSlotResult;
+export type PreviewBulkSlotsApiArg = {
+  bulkSlotRequest: BulkSlotRequest;
+};
+export type CreateExtraSlotApiResponse =
+  /** status 201 Successful response */ SlotView;
+export type CreateExtraSlotApiArg = {
+  extraSlotRequest: ExtraSlotRequest;
+};
+export type GetSlotSummaryApiResponse =
+  /** status 200 Successful response */ SlotSummary;
+export type GetSlotSummaryApiArg = void;
+export type BlockSlotApiResponse =
+  /** status 200 Successful response */ SlotView;
+export type BlockSlotApiArg = {
+  slotId: string;
+};
+export type UnblockSlotApiResponse =
+  /** status 200 Successful response */ SlotView;
+export type UnblockSlotApiArg = {
+  slotId: string;
 };
 export type ListStaffApiResponse =
   /** status 200 Successful response */ StaffList;
@@ -374,7 +596,10 @@ export type ErrorResponse = {
     | "bad_request"
     | "code_already_used"
     | "database_unavailable"
+    | "department_in_use"
+    | "department_name_taken"
     | "doctor_busy"
+    | "doctor_inactive"
     | "email_taken"
     | "forbidden"
     | "id_conflict"
@@ -383,14 +608,19 @@ export type ErrorResponse = {
     | "invalid_credentials"
     | "invalid_exit_pin"
     | "invalid_transition"
+    | "login_already_linked"
+    | "no_free_time"
     | "no_show_too_early"
     | "not_found"
     | "not_today"
     | "payload_too_large"
     | "rate_limited"
+    | "slot_booked"
+    | "slot_overlap"
     | "slot_taken"
     | "slot_unavailable"
     | "task_queue_unavailable"
+    | "too_many_slots"
     | "unauthenticated"
     | "undo_expired"
     | "unsupported_image"
@@ -459,6 +689,46 @@ export type VerifyCodeRequest = {
   code: string;
   device: string;
 };
+export type ClinicStatus = "draft" | "live" | "suspended";
+export type ClinicView = {
+  address: string;
+  bookingUrl: string;
+  city: string;
+  gstRateBasisPoints: number;
+  gstin: string | null;
+  id: string;
+  isGstRateConfirmed: boolean;
+  name: string;
+  phone: string | null;
+  pincode: string | null;
+  registrationNo: string;
+  status: ClinicStatus;
+};
+export type ClinicPatch = {
+  address?: string;
+  city?: string;
+  gstRateBasisPoints?: number;
+  gstin?: string | null;
+  name?: string;
+  phone?: string | null;
+  pincode?: string | null;
+  registrationNo?: string;
+};
+export type SetupItem = "name" | "address" | "registrationNo" | "doctor";
+export type SetupChecklist = {
+  missingItems: SetupItem[];
+  status: ClinicStatus;
+};
+export type DepartmentView = {
+  id: string;
+  name: string;
+};
+export type DepartmentList = {
+  items: DepartmentView[];
+};
+export type DepartmentRequest = {
+  name: string;
+};
 export type DoctorView = {
   active: boolean;
   departmentId: string;
@@ -472,7 +742,14 @@ export type DoctorView = {
 export type DoctorList = {
   items: DoctorView[];
 };
-export type ClinicStatus = "draft" | "live" | "suspended";
+export type DoctorRequest = {
+  departmentId: string;
+  feePaise: number;
+  name: string;
+  registrationNo: string;
+  specialty: string;
+  staffId?: string | null;
+};
 export type ClinicSummary = {
   gstRateBasisPoints: number;
   id: string;
@@ -530,6 +807,37 @@ export type SlotView = {
 };
 export type SlotList = {
   items: SlotView[];
+};
+export type RejectedSlot = {
+  doctorName: string;
+  endsAt: string;
+  startsAt: string;
+};
+export type BulkSlotResult = {
+  conflicts: AppointmentView[];
+  existingBlockedCount: number;
+  existingCount: number;
+  rejectedCount: number;
+  rejectedSlots: RejectedSlot[];
+  slotCount: number;
+};
+export type BulkAction = "publish" | "block" | "unblock";
+export type BulkSlotRequest = {
+  action: BulkAction;
+  doctorIds: string[];
+  endDate: string;
+  endTime: string;
+  slotDurationMinutes?: number;
+  startDate: string;
+  startTime: string;
+  weekdays: number[];
+};
+export type ExtraSlotRequest = {
+  date: string;
+  doctorId: string;
+};
+export type SlotSummary = {
+  lastSlotDate: string | null;
 };
 export type InvitationView = {
   email: string;
@@ -589,8 +897,24 @@ export const {
   useSignUpMutation,
   useStartEnrolmentMutation,
   useVerifyCodeMutation,
+  useGetClinicQuery,
+  useLazyGetClinicQuery,
+  useUpdateClinicMutation,
+  useGetSetupChecklistQuery,
+  useLazyGetSetupChecklistQuery,
+  useListDepartmentsQuery,
+  useLazyListDepartmentsQuery,
+  useCreateDepartmentMutation,
+  useDeleteDepartmentMutation,
+  useRenameDepartmentMutation,
   useListDoctorsQuery,
   useLazyListDoctorsQuery,
+  useCreateDoctorMutation,
+  useUpdateDoctorMutation,
+  useDeactivateDoctorMutation,
+  useReactivateDoctorMutation,
+  useListUpcomingAppointmentsQuery,
+  useLazyListUpcomingAppointmentsQuery,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
   useGetCurrentMemberQuery,
@@ -600,6 +924,13 @@ export const {
   useLazySearchPatientsQuery,
   useListSlotsQuery,
   useLazyListSlotsQuery,
+  useApplyBulkSlotsMutation,
+  usePreviewBulkSlotsMutation,
+  useCreateExtraSlotMutation,
+  useGetSlotSummaryQuery,
+  useLazyGetSlotSummaryQuery,
+  useBlockSlotMutation,
+  useUnblockSlotMutation,
   useListStaffQuery,
   useLazyListStaffQuery,
   useGetWaitingRoomQuery,
