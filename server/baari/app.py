@@ -4,7 +4,6 @@ from flask_mail import Mail
 
 from baari.appointments.routes import blueprint as appointments
 from baari.appointments.schedule_routes import blueprint as schedule
-from baari.audit.routes import blueprint as audit
 from baari.auth.routes import blueprint as auth
 from baari.billing.routes import blueprint as billing
 from baari.clinics.routes import blueprint as clinics
@@ -23,6 +22,7 @@ from baari.feed.sockets import create_socketio
 from baari.patient_records.routes import blueprint as patient_records
 from baari.platform_api.routes import blueprint as platform_api
 from baari.recalls.routes import blueprint as recalls
+from baari.recalls.tasks import BEAT_SCHEDULE
 from baari.registration.routes import blueprint as registration
 from baari.reports.routes import blueprint as reports
 from baari.slots.routes import blueprint as slots
@@ -34,7 +34,6 @@ MAX_JSON_BODY_BYTES = 64 * 1024
 BLUEPRINTS = (
     health,
     auth,
-    audit,
     clinics,
     staff,
     doctors,
@@ -84,6 +83,7 @@ def create_app(settings: Settings, mailer: Mailer, media_storage: MediaStorage) 
         media_storage=media_storage,
         celery=create_celery(app, settings.redis_url),
     )
+    app.extensions["celery"].conf.beat_schedule = BEAT_SCHEDULE
     db.init_app(app)
     limiter.init_app(app)
     Mail(app)

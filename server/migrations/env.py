@@ -5,8 +5,7 @@ import os
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-import baari.app
-import baari.audit.models  # noqa: F401  Registers every model.
+import baari.app  # noqa: F401  Registers every model.
 from baari.core.database import Model, build_engine_url
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]

@@ -1,9 +1,12 @@
-from sqlalchemy import ColumnElement, exists
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, select
 
 from baari.appointments.models import Appointment
 from baari.appointments.queries import build_visibility_filter
 from baari.auth.models import Role
 from baari.auth.sessions import Actor
+from baari.core.database import fetch_one
 from baari.patients.models import Patient
 
 
@@ -18,3 +21,7 @@ def build_patient_filter(actor: Actor) -> ColumnElement[bool]:
         .correlate(Patient)
     )
     return is_in_clinic & has_visible_appointment
+
+
+def get_visible_patient(actor: Actor, patient_id: UUID) -> Patient:
+    return fetch_one(select(Patient).where(Patient.id == patient_id, build_patient_filter(actor)))

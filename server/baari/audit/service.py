@@ -1,4 +1,7 @@
+from datetime import datetime
 from uuid import UUID
+
+from sqlalchemy import select
 
 from baari.audit.models import AuditAction, AuditEntry
 from baari.auth.sessions import Actor
@@ -18,3 +21,13 @@ def write_audit_entry(actor: Actor, patient_id: UUID, action: AuditAction) -> No
             device=actor.device,
         )
     )
+
+
+def has_viewed_patient_since(actor: Actor, patient_id: UUID, since: datetime) -> bool:
+    entries = select(AuditEntry.id).where(
+        AuditEntry.patient_id == patient_id,
+        AuditEntry.staff_id == actor.staff_id,
+        AuditEntry.action == AuditAction.VIEW,
+        AuditEntry.at >= since,
+    )
+    return db.session.scalar(entries.limit(1)) is not None

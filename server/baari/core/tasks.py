@@ -1,7 +1,7 @@
 """Celery: tasks run in the application context, and publishing fails fast."""
 
 from smtplib import SMTPException
-from typing import Any
+from typing import Any, TypedDict
 
 from celery import Celery, Task
 from celery.exceptions import SoftTimeLimitExceeded
@@ -10,8 +10,17 @@ from kombu.exceptions import OperationalError
 
 from baari.core.errors import TaskQueueUnavailableError
 
+
+class RetryOptions(TypedDict):
+    autoretry_for: tuple[type[Exception], ...]
+    retry_backoff: int
+    max_retries: int
+    soft_time_limit: int
+    time_limit: int
+
+
 # Flask-Mail sets no socket timeout, so the time limits bound an unresponsive SMTP server.
-EMAIL_TASK_OPTIONS: dict[str, Any] = {
+EMAIL_TASK_OPTIONS: RetryOptions = {
     "autoretry_for": (SMTPException, OSError, SoftTimeLimitExceeded),
     "retry_backoff": 5,
     "max_retries": 5,

@@ -1,3 +1,0 @@
-from apiflask import APIBlueprint
-
-blueprint = APIBlueprint("audit", __name__)
