@@ -71,6 +71,13 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    uploadReport: build.mutation<UploadReportApiResponse, UploadReportApiArg>({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/reports`,
+        method: "POST",
+        body: queryArg.reportUpload,
+      }),
+    }),
     rescheduleAppointment: build.mutation<
       RescheduleAppointmentApiResponse,
       RescheduleAppointmentApiArg
@@ -261,6 +268,57 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.patientSearchRequest,
       }),
     }),
+    listDueRecalls: build.query<
+      ListDueRecallsApiResponse,
+      ListDueRecallsApiArg
+    >({
+      query: () => ({ url: `/recalls` }),
+    }),
+    createRecall: build.mutation<CreateRecallApiResponse, CreateRecallApiArg>({
+      query: (queryArg) => ({
+        url: `/recalls`,
+        method: "POST",
+        body: queryArg.recallRequest,
+      }),
+    }),
+    setRecallStatus: build.mutation<
+      SetRecallStatusApiResponse,
+      SetRecallStatusApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recalls/${queryArg.recallId}`,
+        method: "PATCH",
+        body: queryArg.recallStatusRequest,
+      }),
+    }),
+    deleteReport: build.mutation<DeleteReportApiResponse, DeleteReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/${queryArg.reportId}`,
+        method: "DELETE",
+      }),
+    }),
+    setReportSharing: build.mutation<
+      SetReportSharingApiResponse,
+      SetReportSharingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/${queryArg.reportId}`,
+        method: "PATCH",
+        body: queryArg.reportSharingRequest,
+      }),
+    }),
+    getReportImage: build.query<
+      GetReportImageApiResponse,
+      GetReportImageApiArg
+    >({
+      query: (queryArg) => ({ url: `/reports/${queryArg.reportId}/image` }),
+    }),
+    getReportThumbnail: build.query<
+      GetReportThumbnailApiResponse,
+      GetReportThumbnailApiArg
+    >({
+      query: (queryArg) => ({ url: `/reports/${queryArg.reportId}/thumbnail` }),
+    }),
     listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
       query: (queryArg) => ({
         url: `/slots`,
@@ -392,6 +450,12 @@ export type MarkNoShowApiResponse =
 export type MarkNoShowApiArg = {
   appointmentId: string;
 };
+export type UploadReportApiResponse =
+  /** status 201 Successful response */ ReportView;
+export type UploadReportApiArg = {
+  appointmentId: string;
+  reportUpload: ReportUpload;
+};
 export type RescheduleAppointmentApiResponse =
   /** status 200 Successful response */ AppointmentView;
 export type RescheduleAppointmentApiArg = {
@@ -507,6 +571,40 @@ export type SearchPatientsApiResponse =
 export type SearchPatientsApiArg = {
   patientSearchRequest: PatientSearchRequest;
 };
+export type ListDueRecallsApiResponse =
+  /** status 200 Successful response */ RecallList;
+export type ListDueRecallsApiArg = void;
+export type CreateRecallApiResponse =
+  /** status 201 Successful response */ RecallView;
+export type CreateRecallApiArg = {
+  recallRequest: RecallRequest;
+};
+export type SetRecallStatusApiResponse =
+  /** status 200 Successful response */ RecallView;
+export type SetRecallStatusApiArg = {
+  recallId: string;
+  recallStatusRequest: RecallStatusRequest;
+};
+export type DeleteReportApiResponse = unknown;
+export type DeleteReportApiArg = {
+  reportId: string;
+};
+export type SetReportSharingApiResponse =
+  /** status 200 Successful response */ ReportView;
+export type SetReportSharingApiArg = {
+  reportId: string;
+  reportSharingRequest: ReportSharingRequest;
+};
+export type GetReportImageApiResponse =
+  /** status 200 Successful response */ Blob;
+export type GetReportImageApiArg = {
+  reportId: string;
+};
+export type GetReportThumbnailApiResponse =
+  /** status 200 Successful response */ Blob;
+export type GetReportThumbnailApiArg = {
+  reportId: string;
+};
 export type ListSlotsApiResponse =
   /** status 200 Successful response */ SlotList;
 export type ListSlotsApiArg = {
@@ -615,6 +713,8 @@ export type ErrorResponse = {
     | "not_today"
     | "payload_too_large"
     | "rate_limited"
+    | "recall_changed"
+    | "record_not_open"
     | "slot_booked"
     | "slot_overlap"
     | "slot_taken"
@@ -652,6 +752,20 @@ export type BookingRequest = {
 export type CancelRequest = {
   expectedSlotId?: string | null;
   shouldBlockSlot?: boolean;
+};
+export type ReportView = {
+  appointmentId: string;
+  caption: string;
+  createdAt: string;
+  id: string;
+  objectKey: string;
+  sharedWithPatient: boolean;
+};
+export type ReportUpload = {
+  caption?: string;
+  file: Blob;
+  id: string;
+  sharedWithPatient: boolean;
 };
 export type RescheduleRequest = {
   expectedSlotId?: string | null;
@@ -796,6 +910,33 @@ export type PatientList = {
 export type PatientSearchRequest = {
   phone: string;
 };
+export type RecallStatus = "due" | "called" | "booked" | "dismissed";
+export type RecallView = {
+  doctorId: string;
+  doctorName: string;
+  dueOn: string;
+  id: string;
+  note: string;
+  patient: PatientSummary;
+  status: RecallStatus;
+};
+export type RecallList = {
+  items: RecallView[];
+};
+export type RecallRequest = {
+  doctorId: string;
+  dueOn: string;
+  id: string;
+  note?: string;
+  patientId: string;
+};
+export type RecallStatusRequest = {
+  expectedStatus: RecallStatus;
+  status: RecallStatus;
+};
+export type ReportSharingRequest = {
+  sharedWithPatient: boolean;
+};
 export type SlotState = "open" | "blocked" | "booked";
 export type SlotView = {
   bookableUntil: string;
@@ -887,6 +1028,7 @@ export const {
   useEndConsultationMutation,
   useMoveToQueueEndMutation,
   useMarkNoShowMutation,
+  useUploadReportMutation,
   useRescheduleAppointmentMutation,
   useStartConsultationMutation,
   useUndoFinalStatusMutation,
@@ -922,6 +1064,16 @@ export const {
   useUpdateCurrentMemberMutation,
   useSearchPatientsQuery,
   useLazySearchPatientsQuery,
+  useListDueRecallsQuery,
+  useLazyListDueRecallsQuery,
+  useCreateRecallMutation,
+  useSetRecallStatusMutation,
+  useDeleteReportMutation,
+  useSetReportSharingMutation,
+  useGetReportImageQuery,
+  useLazyGetReportImageQuery,
+  useGetReportThumbnailQuery,
+  useLazyGetReportThumbnailQuery,
   useListSlotsQuery,
   useLazyListSlotsQuery,
   useApplyBulkSlotsMutation,
