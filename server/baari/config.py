@@ -25,6 +25,8 @@ class Settings(BaseSettings):
     encryption_keys: dict[KeyId, AesKey] = Field(repr=False)
     active_encryption_key_id: KeyId
 
+    sign_up_rate_limit: str = "60 per hour"
+
     mail_sender: str
     smtp_host: str = "localhost"
     smtp_port: int = 587

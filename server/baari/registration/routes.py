@@ -3,6 +3,7 @@ from apiflask import APIBlueprint
 from baari.auth.guards import get_actor, require_scope
 from baari.auth.models import SessionScope
 from baari.auth.schemas import PasswordSession
+from baari.config import get_settings
 from baari.core.access import allow_public
 from baari.core.rate_limits import limiter
 from baari.registration import service
@@ -13,7 +14,7 @@ blueprint = APIBlueprint("registration", __name__)
 
 @blueprint.post("/auth/signup")
 @allow_public
-@limiter.limit("60 per hour")
+@limiter.limit(lambda: get_settings().sign_up_rate_limit)
 @blueprint.input(SignUpRequest, arg_name="body")
 @blueprint.output(PasswordSession, status_code=201)
 def sign_up(body: SignUpRequest) -> PasswordSession:

@@ -1,0 +1,11 @@
+from baari.app import Application, create_app
+from baari.core.media import MediaStorage
+from dev.server.mailer import FileMailer
+from dev.server.settings import DevEnvironment, build_settings
+
+
+def create_dev_app() -> Application:
+    environment = DevEnvironment()
+    settings = build_settings(environment)
+    mailer = FileMailer(environment.mail_directory)
+    return create_app(settings, mailer, MediaStorage(settings.media_url))
