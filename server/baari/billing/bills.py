@@ -1,0 +1,72 @@
+"""Appointments as billing sees them: one bill, and the lists of those with money open."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+
+from baari.appointments.models import IS_REFUND_DUE, Appointment, AppointmentStatus
+from baari.appointments.queries import SELECT_VIEWS, get_view, list_views
+from baari.appointments.schemas import AppointmentView
+from baari.billing.payout_settings import find_upi_id
+from baari.billing.periods import Bounds
+from baari.billing.queries import list_payments
+from baari.billing.schemas import Bill, OutstandingKind, OutstandingPage, OutstandingQuery
+from baari.clinics.models import Clinic
+from baari.core.clock import to_ist_date
+from baari.core.database import db
+from baari.core.pagination import fetch_page
+from baari.doctors.service import get_doctor
+
+IS_UNPAID = Appointment.unrefunded_payment_count == 0
+
+
+def get_bill(clinic_id: UUID, appointment_id: UUID) -> Bill:
+    appointment = get_view(appointment_id, Appointment.clinic_id == clinic_id)
+    clinic = db.session.get_one(Clinic, clinic_id)
+    return Bill(
+        appointment=appointment,
+        fee_paise=get_doctor(clinic_id, appointment.doctor_id).fee_paise,
+        gst_rate_basis_points=clinic.gst_rate_basis_points,
+        upi_id=find_upi_id(clinic_id),
+        clinic=clinic,
+        payments=list_payments(appointment_id),
+    )
+
+
+def list_collectable(clinic_id: UUID, service_date: date) -> list[AppointmentView]:
+    return list_views(
+        Appointment.clinic_id == clinic_id,
+        Appointment.service_date == service_date,
+        Appointment.status != AppointmentStatus.CANCELLED,
+        IS_UNPAID,
+    )
+
+
+def build_outstanding_filter(
+    clinic_id: UUID, kind: OutstandingKind, bounds: Bounds
+) -> ColumnElement[bool]:
+    """Refunds due ignore `bounds`, so that money owed to a patient stays listed until repaid."""
+    is_in_clinic = Appointment.clinic_id == clinic_id
+    if kind is OutstandingKind.REFUND_DUE:
+        return is_in_clinic & IS_REFUND_DUE
+    start, end = bounds
+    return (
+        is_in_clinic
+        & (Appointment.service_date >= to_ist_date(start))
+        & (Appointment.service_date < to_ist_date(end))
+        & (Appointment.status == AppointmentStatus.DONE)
+        & IS_UNPAID
+    )
+
+
+def count_outstanding(clinic_id: UUID, kind: OutstandingKind, bounds: Bounds) -> int:
+    statement = select(func.count()).where(build_outstanding_filter(clinic_id, kind, bounds))
+    return db.session.execute(statement).scalar_one()
+
+
+def list_outstanding(clinic_id: UUID, query: OutstandingQuery) -> OutstandingPage:
+    condition = build_outstanding_filter(clinic_id, query.kind, query.bounds)
+    statement = SELECT_VIEWS.where(condition).order_by(None)
+    rows, next_cursor = fetch_page(statement, Appointment.starts_at, Appointment.id, query.cursor)
+    return OutstandingPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)

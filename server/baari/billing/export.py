@@ -1,0 +1,108 @@
+"""The ledger as CSV for spreadsheets."""
+
+import csv
+from collections.abc import Iterable, Iterator
+from decimal import Decimal
+from io import StringIO
+from uuid import UUID
+
+from baari.billing.models import NET_SIGNS, PaymentMethod, Transaction, TransactionKind
+from baari.billing.periods import Bounds
+from baari.billing.queries import SELECT_TRANSACTIONS, build_period_filter, build_view
+from baari.billing.schemas import TransactionView
+from baari.core.clock import IST
+from baari.core.database import db
+
+BATCH_ROW_COUNT = 500
+# Without it, Excel reads the file in the system's legacy code page.
+BYTE_ORDER_MARK = "\ufeff"
+FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+
+HEADER = (
+    "Date (IST)",
+    "Time (IST)",
+    "Type",
+    "Receipt no.",
+    "Patient",
+    "Doctor",
+    "Method",
+    "Base (INR)",
+    "GST rate (%)",
+    "GST (INR)",
+    "Total (INR)",
+    "Payout (INR)",
+    "Recorded by",
+    "Reference",
+    "Refund reason",
+)
+KIND_LABELS = {
+    TransactionKind.ONLINE: "Online payment",
+    TransactionKind.COUNTER: "Counter payment",
+    TransactionKind.REFUND: "Refund",
+    TransactionKind.PAYOUT: "Payout",
+}
+METHOD_LABELS = {
+    PaymentMethod.ONLINE: "Online",
+    PaymentMethod.CASH: "Cash",
+    PaymentMethod.UPI: "UPI",
+    PaymentMethod.CARD: "Card",
+}
+
+Cell = str | Decimal | None
+
+
+def escape_formula(text: str | None) -> str | None:
+    return f"'{text}" if text and text.startswith(FORMULA_PREFIXES) else text
+
+
+def convert_hundredths(value: int) -> Decimal:
+    return Decimal(value).scaleb(-2)
+
+
+def build_amount_cells(transaction: TransactionView) -> tuple[Cell, ...]:
+    """Refunds are negative and payouts have their own column, so the Total column sums to net."""
+    if transaction.kind is TransactionKind.PAYOUT:
+        return (None, None, None, None, convert_hundredths(transaction.total_paise))
+    sign = NET_SIGNS[transaction.kind]
+    return (
+        convert_hundredths(sign * transaction.base_paise),
+        convert_hundredths(transaction.gst_rate_basis_points),
+        convert_hundredths(sign * transaction.gst_paise),
+        convert_hundredths(sign * transaction.total_paise),
+        None,
+    )
+
+
+def build_cells(transaction: TransactionView) -> tuple[Cell, ...]:
+    occurred_at = transaction.occurred_at.astimezone(IST)
+    return (
+        f"{occurred_at:%Y-%m-%d}",
+        f"{occurred_at:%H:%M}",
+        KIND_LABELS[transaction.kind],
+        transaction.receipt_number,
+        escape_formula(transaction.patient_name),
+        escape_formula(transaction.doctor_name),
+        METHOD_LABELS[transaction.method],
+        *build_amount_cells(transaction),
+        escape_formula(transaction.staff_name),
+        escape_formula(transaction.provider_ref),
+        escape_formula(transaction.refund_reason),
+    )
+
+
+def format_rows(rows: Iterable[Iterable[Cell]]) -> str:
+    buffer = StringIO()
+    csv.writer(buffer).writerows(rows)
+    return buffer.getvalue()
+
+
+def generate_csv(clinic_id: UUID, bounds: Bounds) -> Iterator[str]:
+    """Yield the file in chunks, oldest row first, reading from a server-side cursor."""
+    result = db.session.execute(
+        SELECT_TRANSACTIONS.where(build_period_filter(clinic_id, bounds))
+        .order_by(Transaction.occurred_at, Transaction.receipt_number, Transaction.id)
+        .execution_options(yield_per=BATCH_ROW_COUNT)
+    )
+    yield BYTE_ORDER_MARK + format_rows([HEADER])
+    for rows in result.partitions():
+        yield format_rows(build_cells(build_view(row)) for row in rows)

@@ -1,0 +1,165 @@
+"""Period totals. All come from one query, so that every breakdown agrees with its total."""
+
+from collections import defaultdict
+from collections.abc import Callable, Sequence
+from datetime import datetime, timedelta
+from typing import NamedTuple, TypeVar
+from uuid import UUID
+
+from sqlalchemy import BigInteger, func, select
+
+from baari.appointments.models import Appointment
+from baari.auth.models import StaffMember
+from baari.billing.bills import count_outstanding
+from baari.billing.models import (
+    NET_SIGNS,
+    PAYMENT_KINDS,
+    PaymentMethod,
+    Transaction,
+    TransactionKind,
+)
+from baari.billing.periods import Bounds, Period, get_period_bounds
+from baari.billing.queries import build_period_filter
+from baari.billing.schemas import (
+    CollectionSummary,
+    CounterSummary,
+    IntervalTotals,
+    MethodTotals,
+    OutstandingKind,
+    PeriodQuery,
+    PersonTotals,
+)
+from baari.core.clock import get_today
+from baari.core.database import db
+from baari.doctors.models import Doctor
+
+HOUR = timedelta(hours=1)
+DAY = timedelta(days=1)
+COUNTER_METHODS = (PaymentMethod.CASH, PaymentMethod.UPI, PaymentMethod.CARD)
+
+Key = TypeVar("Key")
+
+
+class Subtotal(NamedTuple):
+    interval_start: datetime
+    kind: TransactionKind
+    method: PaymentMethod
+    doctor_id: UUID
+    doctor_name: str
+    staff_id: UUID | None
+    staff_name: str | None
+    total_paise: int
+    gst_paise: int
+    row_count: int
+
+
+def fetch_subtotals(clinic_id: UUID, bounds: Bounds, interval: timedelta) -> list[Subtotal]:
+    """Payouts are left out: they have no appointment to join."""
+    start, _ = bounds
+    dimensions = (
+        func.date_bin(interval, Transaction.occurred_at, start).label("interval_start"),
+        Transaction.kind,
+        Transaction.method,
+        Doctor.id,
+        Doctor.name,
+        StaffMember.id,
+        StaffMember.name,
+    )
+    rows = db.session.execute(
+        select(
+            *dimensions,
+            func.sum(Transaction.total_paise).cast(BigInteger),
+            func.sum(Transaction.gst_paise).cast(BigInteger),
+            func.count(),
+        )
+        .select_from(Transaction)
+        .join(Appointment, Appointment.id == Transaction.appointment_id)
+        .join(Doctor, Doctor.id == Appointment.doctor_id)
+        .outerjoin(StaffMember, StaffMember.id == Transaction.staff_id)
+        .where(build_period_filter(clinic_id, bounds))
+        .group_by(*dimensions)
+    )
+    return [Subtotal._make(row) for row in rows]
+
+
+def calculate_totals(subtotals: Sequence[Subtotal]) -> dict[str, int]:
+    """Return the fields of `Totals`."""
+
+    def sum_kind(kind: TransactionKind) -> int:
+        return sum(row.total_paise for row in subtotals if row.kind is kind)
+
+    return {
+        "online_paise": sum_kind(TransactionKind.ONLINE),
+        "counter_paise": sum_kind(TransactionKind.COUNTER),
+        "refund_paise": sum_kind(TransactionKind.REFUND),
+        "gst_paise": sum(NET_SIGNS[row.kind] * row.gst_paise for row in subtotals),
+        "net_paise": sum(NET_SIGNS[row.kind] * row.total_paise for row in subtotals),
+        "payment_count": sum(row.row_count for row in subtotals if row.kind in PAYMENT_KINDS),
+    }
+
+
+def group_subtotals(
+    subtotals: Sequence[Subtotal], get_key: Callable[[Subtotal], Key]
+) -> defaultdict[Key, list[Subtotal]]:
+    groups = defaultdict(list)
+    for row in subtotals:
+        groups[get_key(row)].append(row)
+    return groups
+
+
+def total_by_interval(
+    subtotals: Sequence[Subtotal], bounds: Bounds, interval: timedelta
+) -> list[IntervalTotals]:
+    start, end = bounds
+    groups = group_subtotals(subtotals, lambda row: row.interval_start)
+    starts = [start + index * interval for index in range((end - start) // interval)]
+    return [IntervalTotals(starts_at=key, **calculate_totals(groups[key])) for key in starts]
+
+
+def total_by_method(
+    subtotals: Sequence[Subtotal], methods: Sequence[PaymentMethod]
+) -> list[MethodTotals]:
+    groups = group_subtotals(subtotals, lambda row: row.method)
+    return [MethodTotals(method=method, **calculate_totals(groups[method])) for method in methods]
+
+
+def total_by_person(
+    subtotals: Sequence[Subtotal], get_person: Callable[[Subtotal], tuple[UUID | None, str | None]]
+) -> list[PersonTotals]:
+    totals = [
+        PersonTotals(id=person_id, name=name, **calculate_totals(rows))
+        for (person_id, name), rows in group_subtotals(subtotals, get_person).items()
+        if person_id is not None
+    ]
+    return sorted(totals, key=lambda person: (-person.net_paise, person.name))
+
+
+def total_by_collector(subtotals: Sequence[Subtotal]) -> list[PersonTotals]:
+    return total_by_person(subtotals, lambda row: (row.staff_id, row.staff_name))
+
+
+def summarize_period(clinic_id: UUID, query: PeriodQuery) -> CollectionSummary:
+    bounds = query.bounds
+    interval = HOUR if query.period is Period.DAY else DAY
+    subtotals = fetch_subtotals(clinic_id, bounds, interval)
+    return CollectionSummary(
+        **calculate_totals(subtotals),
+        by_interval=total_by_interval(subtotals, bounds, interval),
+        by_method=total_by_method(subtotals, (*COUNTER_METHODS, PaymentMethod.ONLINE)),
+        by_doctor=total_by_person(subtotals, lambda row: (row.doctor_id, row.doctor_name)),
+        by_collector=total_by_collector(subtotals),
+        done_unpaid_count=count_outstanding(clinic_id, OutstandingKind.DONE_UNPAID, bounds),
+        refund_due_count=count_outstanding(clinic_id, OutstandingKind.REFUND_DUE, bounds),
+    )
+
+
+def summarize_counter_today(clinic_id: UUID) -> CounterSummary:
+    bounds = get_period_bounds(Period.DAY, get_today())
+    subtotals = [
+        row for row in fetch_subtotals(clinic_id, bounds, DAY) if row.method in COUNTER_METHODS
+    ]
+    return CounterSummary(
+        **calculate_totals(subtotals),
+        by_method=total_by_method(subtotals, COUNTER_METHODS),
+        by_collector=total_by_collector(subtotals),
+    )
