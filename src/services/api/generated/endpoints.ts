@@ -28,6 +28,11 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({ url: `/appointments/${queryArg.appointmentId}` }),
     }),
+    getBill: build.query<GetBillApiResponse, GetBillApiArg>({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/bill`,
+      }),
+    }),
     cancelAppointment: build.mutation<
       CancelAppointmentApiResponse,
       CancelAppointmentApiArg
@@ -45,6 +50,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/appointments/${queryArg.appointmentId}/check-in`,
         method: "POST",
+      }),
+    }),
+    collectPayment: build.mutation<
+      CollectPaymentApiResponse,
+      CollectPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/appointments/${queryArg.appointmentId}/collections`,
+        method: "POST",
+        body: queryArg.collectionRequest,
       }),
     }),
     endConsultation: build.mutation<
@@ -161,6 +176,49 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/clinic/setup` }),
     }),
+    listCollectableAppointments: build.query<
+      ListCollectableAppointmentsApiResponse,
+      ListCollectableAppointmentsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/collections/collectable`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    getCounterSummary: build.query<
+      GetCounterSummaryApiResponse,
+      GetCounterSummaryApiArg
+    >({
+      query: () => ({ url: `/collections/counter-summary` }),
+    }),
+    listOutstandingAppointments: build.query<
+      ListOutstandingAppointmentsApiResponse,
+      ListOutstandingAppointmentsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/collections/outstanding`,
+        params: {
+          cursor: queryArg.cursor,
+          period: queryArg.period,
+          date: queryArg.date,
+          kind: queryArg.kind,
+        },
+      }),
+    }),
+    getCollectionSummary: build.query<
+      GetCollectionSummaryApiResponse,
+      GetCollectionSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/collections/summary`,
+        params: {
+          period: queryArg.period,
+          date: queryArg.date,
+        },
+      }),
+    }),
     listDepartments: build.query<
       ListDepartmentsApiResponse,
       ListDepartmentsApiArg
@@ -266,6 +324,29 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/patients/search`,
         method: "POST",
         body: queryArg.patientSearchRequest,
+      }),
+    }),
+    getPayoutSettings: build.query<
+      GetPayoutSettingsApiResponse,
+      GetPayoutSettingsApiArg
+    >({
+      query: () => ({ url: `/payout-settings` }),
+    }),
+    savePayoutAccount: build.mutation<
+      SavePayoutAccountApiResponse,
+      SavePayoutAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payout-settings/account`,
+        method: "PUT",
+        body: queryArg.payoutAccountRequest,
+      }),
+    }),
+    saveUpiId: build.mutation<SaveUpiIdApiResponse, SaveUpiIdApiArg>({
+      query: (queryArg) => ({
+        url: `/payout-settings/upi-id`,
+        method: "PUT",
+        body: queryArg.upiIdRequest,
       }),
     }),
     listDueRecalls: build.query<
@@ -379,6 +460,44 @@ const injectedRtkApi = api.injectEndpoints({
     listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
       query: () => ({ url: `/staff` }),
     }),
+    listTransactions: build.query<
+      ListTransactionsApiResponse,
+      ListTransactionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/transactions`,
+        params: {
+          cursor: queryArg.cursor,
+          period: queryArg.period,
+          date: queryArg.date,
+          kind: queryArg.kind,
+          method: queryArg.method,
+          doctorId: queryArg.doctorId,
+        },
+      }),
+    }),
+    exportTransactions: build.query<
+      ExportTransactionsApiResponse,
+      ExportTransactionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/transactions/export`,
+        params: {
+          period: queryArg.period,
+          date: queryArg.date,
+        },
+      }),
+    }),
+    refundPayment: build.mutation<
+      RefundPaymentApiResponse,
+      RefundPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/transactions/${queryArg.transactionId}/refund`,
+        method: "POST",
+        body: queryArg.refundRequest,
+      }),
+    }),
     getWaitingRoom: build.query<
       GetWaitingRoomApiResponse,
       GetWaitingRoomApiArg
@@ -424,6 +543,10 @@ export type GetAppointmentApiResponse =
 export type GetAppointmentApiArg = {
   appointmentId: string;
 };
+export type GetBillApiResponse = /** status 200 Successful response */ Bill;
+export type GetBillApiArg = {
+  appointmentId: string;
+};
 export type CancelAppointmentApiResponse =
   /** status 200 Successful response */ AppointmentView;
 export type CancelAppointmentApiArg = {
@@ -434,6 +557,12 @@ export type CheckInPatientApiResponse =
   /** status 200 Successful response */ AppointmentView;
 export type CheckInPatientApiArg = {
   appointmentId: string;
+};
+export type CollectPaymentApiResponse =
+  /** status 201 Successful response */ TransactionView;
+export type CollectPaymentApiArg = {
+  appointmentId: string;
+  collectionRequest: CollectionRequest;
 };
 export type EndConsultationApiResponse =
   /** status 200 Successful response */ AppointmentView;
@@ -509,6 +638,28 @@ export type UpdateClinicApiArg = {
 export type GetSetupChecklistApiResponse =
   /** status 200 Successful response */ SetupChecklist;
 export type GetSetupChecklistApiArg = void;
+export type ListCollectableAppointmentsApiResponse =
+  /** status 200 Successful response */ AppointmentList;
+export type ListCollectableAppointmentsApiArg = {
+  date: string;
+};
+export type GetCounterSummaryApiResponse =
+  /** status 200 Successful response */ CounterSummary;
+export type GetCounterSummaryApiArg = void;
+export type ListOutstandingAppointmentsApiResponse =
+  /** status 200 Successful response */ OutstandingPage;
+export type ListOutstandingAppointmentsApiArg = {
+  cursor?: string | null;
+  period: Period;
+  date: string;
+  kind: OutstandingKind;
+};
+export type GetCollectionSummaryApiResponse =
+  /** status 200 Successful response */ CollectionSummary;
+export type GetCollectionSummaryApiArg = {
+  period: Period;
+  date: string;
+};
 export type ListDepartmentsApiResponse =
   /** status 200 Successful response */ DepartmentList;
 export type ListDepartmentsApiArg = void;
@@ -570,6 +721,19 @@ export type SearchPatientsApiResponse =
   /** status 200 Successful response */ PatientList;
 export type SearchPatientsApiArg = {
   patientSearchRequest: PatientSearchRequest;
+};
+export type GetPayoutSettingsApiResponse =
+  /** status 200 Successful response */ PayoutSettings;
+export type GetPayoutSettingsApiArg = void;
+export type SavePayoutAccountApiResponse =
+  /** status 200 Successful response */ PayoutSettings;
+export type SavePayoutAccountApiArg = {
+  payoutAccountRequest: PayoutAccountRequest;
+};
+export type SaveUpiIdApiResponse =
+  /** status 200 Successful response */ PayoutSettings;
+export type SaveUpiIdApiArg = {
+  upiIdRequest: UpiIdRequest;
 };
 export type ListDueRecallsApiResponse =
   /** status 200 Successful response */ RecallList;
@@ -642,6 +806,27 @@ export type UnblockSlotApiArg = {
 export type ListStaffApiResponse =
   /** status 200 Successful response */ StaffList;
 export type ListStaffApiArg = void;
+export type ListTransactionsApiResponse =
+  /** status 200 Successful response */ TransactionPage;
+export type ListTransactionsApiArg = {
+  cursor?: string | null;
+  period: Period;
+  date: string;
+  kind?: TransactionKind | null;
+  method?: PaymentMethod | null;
+  doctorId?: string | null;
+};
+export type ExportTransactionsApiResponse = /** status 200 The ledger */ string;
+export type ExportTransactionsApiArg = {
+  period: Period;
+  date: string;
+};
+export type RefundPaymentApiResponse =
+  /** status 201 Successful response */ TransactionView;
+export type RefundPaymentApiArg = {
+  transactionId: string;
+  refundRequest: RefundRequest;
+};
 export type GetWaitingRoomApiResponse =
   /** status 200 Successful response */ WaitingRoomBoard;
 export type GetWaitingRoomApiArg = void;
@@ -690,6 +875,9 @@ export type AppointmentList = {
 export type ErrorResponse = {
   code:
     | "account_locked"
+    | "already_paid"
+    | "already_refunded"
+    | "appointment_cancelled"
     | "appointment_moved"
     | "bad_request"
     | "code_already_used"
@@ -710,8 +898,10 @@ export type ErrorResponse = {
     | "no_free_time"
     | "no_show_too_early"
     | "not_found"
+    | "not_refundable"
     | "not_today"
     | "payload_too_large"
+    | "payout_account_changed"
     | "rate_limited"
     | "recall_changed"
     | "record_not_open"
@@ -749,9 +939,51 @@ export type BookingRequest = {
   shouldCheckIn: boolean;
   slotId: string;
 };
+export type ReceiptIssuer = {
+  address: string;
+  city: string;
+  gstin: string | null;
+  name: string;
+  phone: string | null;
+  pincode: string | null;
+  registrationNo: string;
+};
+export type TransactionKind = "online" | "counter" | "refund" | "payout";
+export type PaymentMethod = "online" | "cash" | "upi" | "card";
+export type TransactionView = {
+  appointmentId: string | null;
+  basePaise: number;
+  doctorName: string | null;
+  gstPaise: number;
+  gstRateBasisPoints: number;
+  id: string;
+  kind: TransactionKind;
+  method: PaymentMethod;
+  occurredAt: string;
+  patientName: string | null;
+  providerRef: string | null;
+  receiptNumber: string | null;
+  refundReason: string | null;
+  refundedAt: string | null;
+  staffName: string | null;
+  totalPaise: number;
+};
+export type Bill = {
+  appointment: AppointmentView;
+  clinic: ReceiptIssuer;
+  feePaise: number;
+  gstRateBasisPoints: number;
+  payments: TransactionView[];
+  upiId: string | null;
+};
 export type CancelRequest = {
   expectedSlotId?: string | null;
   shouldBlockSlot?: boolean;
+};
+export type CollectionRequest = {
+  basePaise: number;
+  id: string;
+  method: "cash" | "upi" | "card";
 };
 export type ReportView = {
   appointmentId: string;
@@ -833,6 +1065,64 @@ export type SetupChecklist = {
   missingItems: SetupItem[];
   status: ClinicStatus;
 };
+export type PersonTotals = {
+  counterPaise: number;
+  gstPaise: number;
+  id: string;
+  name: string;
+  netPaise: number;
+  onlinePaise: number;
+  paymentCount: number;
+  refundPaise: number;
+};
+export type MethodTotals = {
+  counterPaise: number;
+  gstPaise: number;
+  method: PaymentMethod;
+  netPaise: number;
+  onlinePaise: number;
+  paymentCount: number;
+  refundPaise: number;
+};
+export type CounterSummary = {
+  byCollector: PersonTotals[];
+  byMethod: MethodTotals[];
+  counterPaise: number;
+  gstPaise: number;
+  netPaise: number;
+  onlinePaise: number;
+  paymentCount: number;
+  refundPaise: number;
+};
+export type OutstandingPage = {
+  items: AppointmentView[];
+  nextCursor: string | null;
+};
+export type Period = "day" | "week" | "month";
+export type OutstandingKind = "done_unpaid" | "refund_due";
+export type IntervalTotals = {
+  counterPaise: number;
+  gstPaise: number;
+  netPaise: number;
+  onlinePaise: number;
+  paymentCount: number;
+  refundPaise: number;
+  startsAt: string;
+};
+export type CollectionSummary = {
+  byCollector: PersonTotals[];
+  byDoctor: PersonTotals[];
+  byInterval: IntervalTotals[];
+  byMethod: MethodTotals[];
+  counterPaise: number;
+  doneUnpaidCount: number;
+  gstPaise: number;
+  netPaise: number;
+  onlinePaise: number;
+  paymentCount: number;
+  refundDueCount: number;
+  refundPaise: number;
+};
 export type DepartmentView = {
   id: string;
   name: string;
@@ -909,6 +1199,28 @@ export type PatientList = {
 };
 export type PatientSearchRequest = {
   phone: string;
+};
+export type PayoutAccountState = "pending" | "verified" | "rejected";
+export type PayoutAccountView = {
+  accountLast4: string;
+  holder: string;
+  ifsc: string;
+  state: PayoutAccountState;
+};
+export type PayoutSettings = {
+  account: PayoutAccountView | null;
+  upiId: string | null;
+};
+export type PayoutAccountRequest = {
+  accountNumber: string;
+  accountNumberConfirmation: string;
+  code: string;
+  holder: string;
+  ifsc: string;
+};
+export type UpiIdRequest = {
+  code: string;
+  upiId: string | null;
 };
 export type RecallStatus = "due" | "called" | "booked" | "dismissed";
 export type RecallView = {
@@ -998,6 +1310,14 @@ export type StaffList = {
   invitations: InvitationView[];
   items: StaffMemberView[];
 };
+export type TransactionPage = {
+  items: TransactionView[];
+  nextCursor: string | null;
+};
+export type RefundRequest = {
+  id: string;
+  reason: string;
+};
 export type WaitingRoomPatient = {
   initials: string;
   startedAt: string | null;
@@ -1023,8 +1343,11 @@ export const {
   useCreateAppointmentMutation,
   useGetAppointmentQuery,
   useLazyGetAppointmentQuery,
+  useGetBillQuery,
+  useLazyGetBillQuery,
   useCancelAppointmentMutation,
   useCheckInPatientMutation,
+  useCollectPaymentMutation,
   useEndConsultationMutation,
   useMoveToQueueEndMutation,
   useMarkNoShowMutation,
@@ -1044,6 +1367,14 @@ export const {
   useUpdateClinicMutation,
   useGetSetupChecklistQuery,
   useLazyGetSetupChecklistQuery,
+  useListCollectableAppointmentsQuery,
+  useLazyListCollectableAppointmentsQuery,
+  useGetCounterSummaryQuery,
+  useLazyGetCounterSummaryQuery,
+  useListOutstandingAppointmentsQuery,
+  useLazyListOutstandingAppointmentsQuery,
+  useGetCollectionSummaryQuery,
+  useLazyGetCollectionSummaryQuery,
   useListDepartmentsQuery,
   useLazyListDepartmentsQuery,
   useCreateDepartmentMutation,
@@ -1064,6 +1395,10 @@ export const {
   useUpdateCurrentMemberMutation,
   useSearchPatientsQuery,
   useLazySearchPatientsQuery,
+  useGetPayoutSettingsQuery,
+  useLazyGetPayoutSettingsQuery,
+  useSavePayoutAccountMutation,
+  useSaveUpiIdMutation,
   useListDueRecallsQuery,
   useLazyListDueRecallsQuery,
   useCreateRecallMutation,
@@ -1085,6 +1420,11 @@ export const {
   useUnblockSlotMutation,
   useListStaffQuery,
   useLazyListStaffQuery,
+  useListTransactionsQuery,
+  useLazyListTransactionsQuery,
+  useExportTransactionsQuery,
+  useLazyExportTransactionsQuery,
+  useRefundPaymentMutation,
   useGetWaitingRoomQuery,
   useLazyGetWaitingRoomQuery,
   useExitWaitingRoomMutation,
