@@ -42,3 +42,15 @@ def test_doctor_finds_only_own_patients(clinic):
     create_appointment(create_doctor(clinic), patient=create_patient(clinic, name="Aarav Joshi"))
 
     assert search_names(create_member_client(member)) == ["Meera Joshi"]
+
+
+def test_search_results_carry_no_phone_number(clinic, desk_client):
+    create_patient(clinic)
+
+    (item,) = desk_client.post("/patients/search", json={"phone": "9822012345"}).json["items"]
+
+    assert set(item) == {"id", "name", "birthYear", "sex"}
+
+
+def test_phone_hash_differs_between_clinics(clinic):
+    assert create_patient(clinic).phone_hash != create_patient(create_clinic()).phone_hash
