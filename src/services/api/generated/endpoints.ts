@@ -130,6 +130,20 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/appointments/${queryArg.appointmentId}/wait-estimate`,
       }),
     }),
+    listAuditEntries: build.query<
+      ListAuditEntriesApiResponse,
+      ListAuditEntriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/audit-entries`,
+        params: {
+          cursor: queryArg.cursor,
+          staffId: queryArg.staffId,
+          patientId: queryArg.patientId,
+          date: queryArg.date,
+        },
+      }),
+    }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: (queryArg) => ({
         url: `/auth/signin`,
@@ -316,6 +330,12 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.memberNameRequest,
       }),
     }),
+    listRecentPatients: build.query<
+      ListRecentPatientsApiResponse,
+      ListRecentPatientsApiArg
+    >({
+      query: () => ({ url: `/patients/recent` }),
+    }),
     searchPatients: build.query<
       SearchPatientsApiResponse,
       SearchPatientsApiArg
@@ -324,6 +344,34 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/patients/search`,
         method: "POST",
         body: queryArg.patientSearchRequest,
+      }),
+    }),
+    updatePatient: build.mutation<
+      UpdatePatientApiResponse,
+      UpdatePatientApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/patients/${queryArg.patientId}`,
+        method: "PUT",
+        body: queryArg.patientIdentity,
+      }),
+    }),
+    openPatientRecord: build.mutation<
+      OpenPatientRecordApiResponse,
+      OpenPatientRecordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/patients/${queryArg.patientId}/open`,
+        method: "POST",
+      }),
+    }),
+    revealPatientPhone: build.mutation<
+      RevealPatientPhoneApiResponse,
+      RevealPatientPhoneApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/patients/${queryArg.patientId}/phone`,
+        method: "POST",
       }),
     }),
     getPayoutSettings: build.query<
@@ -607,6 +655,14 @@ export type GetWaitEstimateApiResponse =
 export type GetWaitEstimateApiArg = {
   appointmentId: string;
 };
+export type ListAuditEntriesApiResponse =
+  /** status 200 Successful response */ AuditEntryPage;
+export type ListAuditEntriesApiArg = {
+  cursor?: string | null;
+  staffId?: string | null;
+  patientId?: string | null;
+  date?: string | null;
+};
 export type SignInApiResponse =
   /** status 200 Successful response */ PasswordSession;
 export type SignInApiArg = {
@@ -717,10 +773,29 @@ export type UpdateCurrentMemberApiResponse =
 export type UpdateCurrentMemberApiArg = {
   memberNameRequest: MemberNameRequest;
 };
+export type ListRecentPatientsApiResponse =
+  /** status 200 Successful response */ RecentPatientList;
+export type ListRecentPatientsApiArg = void;
 export type SearchPatientsApiResponse =
   /** status 200 Successful response */ PatientList;
 export type SearchPatientsApiArg = {
   patientSearchRequest: PatientSearchRequest;
+};
+export type UpdatePatientApiResponse =
+  /** status 200 Successful response */ PatientSummary;
+export type UpdatePatientApiArg = {
+  patientId: string;
+  patientIdentity: PatientIdentity;
+};
+export type OpenPatientRecordApiResponse =
+  /** status 200 Successful response */ PatientRecord;
+export type OpenPatientRecordApiArg = {
+  patientId: string;
+};
+export type RevealPatientPhoneApiResponse =
+  /** status 200 Successful response */ PatientPhone;
+export type RevealPatientPhoneApiArg = {
+  patientId: string;
 };
 export type GetPayoutSettingsApiResponse =
   /** status 200 Successful response */ PayoutSettings;
@@ -1011,6 +1086,23 @@ export type WaitEstimate = {
   aheadCount: number;
   waitMinutes: number;
 };
+export type AuditAction = "view" | "edit" | "report_upload";
+export type Role = "admin" | "frontdesk" | "doctor" | "accounts";
+export type AuditEntryView = {
+  action: AuditAction;
+  at: string;
+  device: string;
+  id: string;
+  patientId: string;
+  patientName: string;
+  staffId: string;
+  staffName: string;
+  staffRole: Role;
+};
+export type AuditEntryPage = {
+  items: AuditEntryView[];
+  nextCursor: string | null;
+};
 export type PasswordSession = {
   accessToken: string;
   isEnrolled: boolean;
@@ -1175,7 +1267,6 @@ export type Permission =
   | "refund_payments"
   | "manage_practice"
   | "view_audit_log";
-export type Role = "admin" | "frontdesk" | "doctor" | "accounts";
 export type CurrentMember = {
   clinic: ClinicSummary;
   doctorId: string | null;
@@ -1188,6 +1279,16 @@ export type CurrentMember = {
 export type MemberNameRequest = {
   name: string;
 };
+export type RecentPatient = {
+  birthYear: number;
+  id: string;
+  lastVisitDate: string;
+  name: string;
+  sex: Sex;
+};
+export type RecentPatientList = {
+  items: RecentPatient[];
+};
 export type PatientSummary = {
   birthYear: number;
   id: string;
@@ -1198,6 +1299,34 @@ export type PatientList = {
   items: PatientSummary[];
 };
 export type PatientSearchRequest = {
+  phone: string;
+};
+export type RecallStatus = "due" | "called" | "booked" | "dismissed";
+export type RecallView = {
+  doctorId: string;
+  doctorName: string;
+  dueOn: string;
+  id: string;
+  note: string;
+  patient: PatientSummary;
+  status: RecallStatus;
+};
+export type Visit = {
+  appointment: AppointmentView;
+  isReadOnly: boolean;
+  paidPaise: number;
+  reports: ReportView[];
+};
+export type PatientRecord = {
+  birthYear: number;
+  id: string;
+  name: string;
+  phone: string;
+  recalls: RecallView[];
+  sex: Sex;
+  visits: Visit[];
+};
+export type PatientPhone = {
   phone: string;
 };
 export type PayoutAccountState = "pending" | "verified" | "rejected";
@@ -1221,16 +1350,6 @@ export type PayoutAccountRequest = {
 export type UpiIdRequest = {
   code: string;
   upiId: string | null;
-};
-export type RecallStatus = "due" | "called" | "booked" | "dismissed";
-export type RecallView = {
-  doctorId: string;
-  doctorName: string;
-  dueOn: string;
-  id: string;
-  note: string;
-  patient: PatientSummary;
-  status: RecallStatus;
 };
 export type RecallList = {
   items: RecallView[];
@@ -1357,6 +1476,8 @@ export const {
   useUndoFinalStatusMutation,
   useGetWaitEstimateQuery,
   useLazyGetWaitEstimateQuery,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
   useSignInMutation,
   useSignOutMutation,
   useSignUpMutation,
@@ -1393,8 +1514,13 @@ export const {
   useGetCurrentMemberQuery,
   useLazyGetCurrentMemberQuery,
   useUpdateCurrentMemberMutation,
+  useListRecentPatientsQuery,
+  useLazyListRecentPatientsQuery,
   useSearchPatientsQuery,
   useLazySearchPatientsQuery,
+  useUpdatePatientMutation,
+  useOpenPatientRecordMutation,
+  useRevealPatientPhoneMutation,
   useGetPayoutSettingsQuery,
   useLazyGetPayoutSettingsQuery,
   useSavePayoutAccountMutation,
