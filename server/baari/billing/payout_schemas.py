@@ -56,7 +56,7 @@ class PayoutAccountRequest(Schema):
 
 class UpiIdRequest(Schema):
     # Null removes the saved ID.
-    upi_id: UpiId | None
+    value: UpiId | None
     code: TotpCode
 
 

@@ -44,13 +44,13 @@ def save_payout_account(actor: Actor, request: PayoutAccountRequest) -> None:
 
 def save_upi_id(actor: Actor, request: UpiIdRequest) -> None:
     consume_fresh_code(actor.user_id, request.code)
-    if request.upi_id is None:
+    if request.value is None:
         db.session.execute(delete(UpiAccount).where(UpiAccount.clinic_id == actor.clinic_id))
         return
     db.session.execute(
         insert(UpiAccount)
-        .values(clinic_id=actor.clinic_id, upi_id=request.upi_id)
+        .values(clinic_id=actor.clinic_id, upi_id=request.value)
         .on_conflict_do_update(
-            index_elements=[UpiAccount.clinic_id], set_={"upi_id": request.upi_id}
+            index_elements=[UpiAccount.clinic_id], set_={"upi_id": request.value}
         )
     )

@@ -22,7 +22,7 @@ def save_account(client, number=ACCOUNT_NUMBER, **overrides):
 
 
 def save_upi_id(client, upi_id, **overrides):
-    body = {"upiId": upi_id, "code": generate_code()}
+    body = {"value": upi_id, "code": generate_code()}
     return client.put("/payout-settings/upi-id", json=body | overrides)
 
 
@@ -121,7 +121,7 @@ def test_upi_id_can_be_replaced_or_removed(admin_client, upi_id):
 
 @pytest.mark.parametrize("upi_id", ["", "clinic", "clinic@", "a b@ybl", "clinic@ybl&am=1"])
 def test_malformed_upi_id_is_refused(admin_client, upi_id):
-    assert list(save_upi_id(admin_client, upi_id).json["fieldErrors"]) == ["upiId"]
+    assert list(save_upi_id(admin_client, upi_id).json["fieldErrors"]) == ["value"]
 
 
 def test_upi_id_change_needs_a_valid_code(admin_client):
