@@ -1349,7 +1349,7 @@ export type PayoutAccountRequest = {
 };
 export type UpiIdRequest = {
   code: string;
-  upiId: string | null;
+  value: string | null;
 };
 export type RecallList = {
   items: RecallView[];
