@@ -6,7 +6,7 @@ from datetime import timedelta
 from heapq import nsmallest
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, func, insert, literal, select
+from sqlalchemy import ARRAY, BigInteger, func, insert, literal, select
 
 from baari.core.clock import get_now
 from baari.core.database import db
@@ -33,7 +33,7 @@ class DoctorPlan:
 
 def list_candidates(request: BulkSlotRequest) -> list[Interval]:
     """Return one doctor's requested slots, without those that are over."""
-    duration = timedelta(minutes=request.slot_duration_minutes)
+    duration = request.slot_duration
     windows = list_windows(request)
     intervals = [interval for window in windows for interval in split_interval(window, duration)]
     if windows and not intervals:
@@ -53,13 +53,12 @@ def build_doctor_plan(doctor: Doctor, candidates: Sequence[Interval]) -> DoctorP
     states = get_states_by_interval(doctor.id, bounds)
     occupied = list(states)
     for candidate in candidates:
-        overlap = find_overlap(candidate, occupied)
-        if overlap is None:
-            plan.new_intervals.append(candidate)
-        elif overlap == candidate:
-            plan.existing_states.append(states[overlap])
-        else:
+        if candidate in states:
+            plan.existing_states.append(states[candidate])
+        elif find_overlap(candidate, occupied):
             plan.rejected_intervals.append(candidate)
+        else:
+            plan.new_intervals.append(candidate)
     return plan
 
 
@@ -91,14 +90,13 @@ def summarize_plans(plans: Sequence[DoctorPlan]) -> BulkSlotChanges:
     )
 
 
-def insert_slots(doctor_id: UUID, intervals: Sequence[Interval]) -> None:
-    """Send `intervals` as two arrays, so that one statement inserts them all."""
-    instant_array = ARRAY(DateTime(timezone=True))
-    rows = select(
-        literal(doctor_id),
-        func.unnest(literal([interval.starts_at for interval in intervals], instant_array)),
-        func.unnest(literal([interval.ends_at for interval in intervals], instant_array)),
+def insert_slots(doctor_id: UUID, intervals: Sequence[Interval], duration: timedelta) -> None:
+    """The starts are sent as Unix times, because psycopg is slow to encode datetime arrays."""
+    timestamps = [int(interval.starts_at.timestamp()) for interval in intervals]
+    starts_at = func.to_timestamp(
+        func.unnest(literal(timestamps, ARRAY(BigInteger))).column_valued()
     )
+    rows = select(literal(doctor_id), starts_at, starts_at + duration)
     columns = [Slot.doctor_id, Slot.starts_at, Slot.ends_at]
     db.session.execute(insert(Slot).from_select(columns, rows, include_defaults=False))
 
@@ -110,5 +108,5 @@ def preview_publishing(clinic_id: UUID, request: BulkSlotRequest) -> BulkSlotCha
 def publish_slots(clinic_id: UUID, request: BulkSlotRequest) -> BulkSlotChanges:
     plans = build_plans(clinic_id, request)
     for plan in plans:
-        insert_slots(plan.doctor.id, plan.new_intervals)
+        insert_slots(plan.doctor.id, plan.new_intervals, request.slot_duration)
     return summarize_plans(plans)

@@ -1,4 +1,4 @@
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -65,6 +65,10 @@ class BulkSlotRequest(Schema):
     # Only `publish` reads it.
     slot_duration_minutes: Annotated[int, Field(ge=5, le=60)] = 15
     action: BulkAction
+
+    @property
+    def slot_duration(self) -> timedelta:
+        return timedelta(minutes=self.slot_duration_minutes)
 
     @field_validator("end_date")
     @classmethod
