@@ -1,10 +1,12 @@
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from baari.config import get_settings
 from baari.core.database import CreationTime, Model, PrimaryKey
+from baari.core.idempotency import IdempotentRow
 
 DEFAULT_GST_RATE_BASIS_POINTS = 1800
 
@@ -38,3 +40,14 @@ class Clinic(Model):
     def booking_url(self) -> str:
         """The clinic's page in the patient app."""
         return f"{get_settings().patient_app_url.rstrip('/')}/clinics/{self.id}"
+
+
+class ClinicPhoto(IdempotentRow, Model):
+    __tablename__ = "clinic_photo"
+
+    clinic_id: Mapped[UUID] = mapped_column(ForeignKey("clinic.id"), index=True)
+    # The display order. The clinic's lowest value is its cover photo.
+    sort_order: Mapped[int]
+    object_key: Mapped[str]
+    thumbnail_object_key: Mapped[str]
+    mime_type: Mapped[str]

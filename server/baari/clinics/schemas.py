@@ -1,6 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
+from apiflask.fields import UploadFile
 from pydantic import AfterValidator, Field
 
 from baari.clinics.models import ClinicStatus
@@ -34,3 +35,17 @@ class ClinicPatch(Schema):
     gstin: Annotated[str, AfterValidator(normalize_gstin)] | None = None
     phone: Phone | None = None
     gst_rate_basis_points: Annotated[int, Field(ge=0, le=10_000)] = 0
+
+
+class ClinicPhotoUpload(Schema):
+    id: UUID
+    file: UploadFile = Field(exclude=True)
+
+
+class ClinicPhotoView(Schema):
+    id: UUID
+
+
+class ClinicPhotoList(Schema):
+    # The first is the cover photo.
+    items: list[ClinicPhotoView]
