@@ -184,6 +184,56 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.clinicPatch,
       }),
     }),
+    listClinicPhotos: build.query<
+      ListClinicPhotosApiResponse,
+      ListClinicPhotosApiArg
+    >({
+      query: () => ({ url: `/clinic/photos` }),
+    }),
+    uploadClinicPhoto: build.mutation<
+      UploadClinicPhotoApiResponse,
+      UploadClinicPhotoApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clinic/photos`,
+        method: "POST",
+        body: queryArg.clinicPhotoUpload,
+      }),
+    }),
+    deleteClinicPhoto: build.mutation<
+      DeleteClinicPhotoApiResponse,
+      DeleteClinicPhotoApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clinic/photos/${queryArg.photoId}`,
+        method: "DELETE",
+      }),
+    }),
+    setCoverPhoto: build.mutation<
+      SetCoverPhotoApiResponse,
+      SetCoverPhotoApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clinic/photos/${queryArg.photoId}/cover`,
+        method: "POST",
+      }),
+    }),
+    getClinicPhotoImage: build.query<
+      GetClinicPhotoImageApiResponse,
+      GetClinicPhotoImageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clinic/photos/${queryArg.photoId}/image`,
+      }),
+    }),
+    getClinicPhotoThumbnail: build.query<
+      GetClinicPhotoThumbnailApiResponse,
+      GetClinicPhotoThumbnailApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/clinic/photos/${queryArg.photoId}/thumbnail`,
+      }),
+    }),
     getSetupChecklist: build.query<
       GetSetupChecklistApiResponse,
       GetSetupChecklistApiArg
@@ -691,6 +741,32 @@ export type UpdateClinicApiResponse =
 export type UpdateClinicApiArg = {
   clinicPatch: ClinicPatch;
 };
+export type ListClinicPhotosApiResponse =
+  /** status 200 Successful response */ ClinicPhotoList;
+export type ListClinicPhotosApiArg = void;
+export type UploadClinicPhotoApiResponse =
+  /** status 201 Successful response */ ClinicPhotoView;
+export type UploadClinicPhotoApiArg = {
+  clinicPhotoUpload: ClinicPhotoUpload;
+};
+export type DeleteClinicPhotoApiResponse = unknown;
+export type DeleteClinicPhotoApiArg = {
+  photoId: string;
+};
+export type SetCoverPhotoApiResponse = unknown;
+export type SetCoverPhotoApiArg = {
+  photoId: string;
+};
+export type GetClinicPhotoImageApiResponse =
+  /** status 200 Successful response */ Blob;
+export type GetClinicPhotoImageApiArg = {
+  photoId: string;
+};
+export type GetClinicPhotoThumbnailApiResponse =
+  /** status 200 Successful response */ Blob;
+export type GetClinicPhotoThumbnailApiArg = {
+  photoId: string;
+};
 export type GetSetupChecklistApiResponse =
   /** status 200 Successful response */ SetupChecklist;
 export type GetSetupChecklistApiArg = void;
@@ -977,6 +1053,7 @@ export type ErrorResponse = {
     | "not_today"
     | "payload_too_large"
     | "payout_account_changed"
+    | "photo_limit_reached"
     | "rate_limited"
     | "recall_changed"
     | "record_not_open"
@@ -1151,6 +1228,16 @@ export type ClinicPatch = {
   phone?: string | null;
   pincode?: string | null;
   registrationNo?: string;
+};
+export type ClinicPhotoView = {
+  id: string;
+};
+export type ClinicPhotoList = {
+  items: ClinicPhotoView[];
+};
+export type ClinicPhotoUpload = {
+  file: Blob;
+  id: string;
 };
 export type SetupItem = "name" | "address" | "registrationNo" | "doctor";
 export type SetupChecklist = {
@@ -1486,6 +1573,15 @@ export const {
   useGetClinicQuery,
   useLazyGetClinicQuery,
   useUpdateClinicMutation,
+  useListClinicPhotosQuery,
+  useLazyListClinicPhotosQuery,
+  useUploadClinicPhotoMutation,
+  useDeleteClinicPhotoMutation,
+  useSetCoverPhotoMutation,
+  useGetClinicPhotoImageQuery,
+  useLazyGetClinicPhotoImageQuery,
+  useGetClinicPhotoThumbnailQuery,
+  useLazyGetClinicPhotoThumbnailQuery,
   useGetSetupChecklistQuery,
   useLazyGetSetupChecklistQuery,
   useListCollectableAppointmentsQuery,
