@@ -81,7 +81,7 @@ def create_app(settings: Settings, mailer: Mailer, media_storage: MediaStorage) 
         settings=settings,
         mailer=mailer,
         media_storage=media_storage,
-        celery=create_celery(app, settings.redis_url),
+        celery=create_celery(app, settings),
     )
     app.extensions["celery"].conf.beat_schedule = BEAT_SCHEDULE
     db.init_app(app)

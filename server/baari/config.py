@@ -16,6 +16,8 @@ class Settings(BaseSettings):
 
     database_url: str = Field(repr=False)
     redis_url: str = Field(repr=False)
+    # Deployments that share a Redis database need different queues.
+    task_queue: str = "celery"
     media_url: str
     patient_app_url: str
 

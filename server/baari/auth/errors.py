@@ -39,3 +39,20 @@ class CodeAlreadyUsedError(ApiError):
 class AccountLockedError(ApiError):
     status = HTTPStatus.LOCKED
     code = "account_locked"
+
+
+class IncorrectPasswordError(ApiError):
+    """A signed-in member's confirmation failed. It isn't a 401, because the session goes on."""
+
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "incorrect_password"
+
+
+class InvalidEmailCodeError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_email_code"
+
+
+class AuthenticatorRemovedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "authenticator_removed"

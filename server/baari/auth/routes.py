@@ -1,16 +1,18 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from apiflask import APIBlueprint
 from flask import Response
 from flask_limiter.util import get_remote_address
 
-from baari.auth import service
+from baari.auth import commands, devices, password_routes, recovery_routes, service
 from baari.auth.guards import get_actor, require_scope
 from baari.auth.models import SessionScope
 from baari.auth.schemas import (
     Enrolment,
     FullSession,
     PasswordSession,
+    SignedInDeviceList,
     SignInRequest,
     VerifyCodeRequest,
 )
@@ -21,6 +23,9 @@ from baari.core.rate_limits import limiter
 from baari.core.schemas import NO_CONTENT
 
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
+blueprint.register_blueprint(password_routes.blueprint)
+blueprint.register_blueprint(recovery_routes.blueprint)
+blueprint.cli.add_command(commands.reset_authenticator)
 
 
 def is_unauthorized(response: Response) -> bool:
@@ -58,4 +63,19 @@ def verify_code(body: VerifyCodeRequest) -> FullSession:
 @blueprint.output({}, status_code=204)
 def sign_out() -> str:
     revoke_session(get_actor().session_id)
+    return NO_CONTENT
+
+
+@blueprint.get("/sessions")
+@require_scope(SessionScope.FULL)
+@blueprint.output(SignedInDeviceList)
+def list_devices() -> SignedInDeviceList:
+    return SignedInDeviceList(items=devices.list_devices(get_actor()))
+
+
+@blueprint.delete("/sessions/<uuid:session_id>")
+@require_scope(SessionScope.FULL)
+@blueprint.output({}, status_code=204)
+def sign_out_device(session_id: UUID) -> str:
+    devices.sign_out_device(get_actor(), session_id)
     return NO_CONTENT

@@ -1,9 +1,9 @@
 """Sign-in: a password gives a limited session, and a code exchanges it for a full one."""
 
 import pyotp
-from sqlalchemy import select
+from sqlalchemy import Row, select
 
-from baari.auth.errors import InvalidCredentialsError
+from baari.auth.errors import AuthenticatorRemovedError, InvalidCredentialsError
 from baari.auth.models import SessionScope, StaffMember, User
 from baari.auth.passwords import get_dummy_hash, verify_password
 from baari.auth.schemas import Enrolment, PasswordSession
@@ -21,10 +21,14 @@ def create_password_session(user: User, member: StaffMember) -> PasswordSession:
     )
 
 
-def sign_in(email: str, password: str) -> PasswordSession:
-    row = db.session.execute(
+def find_active_account(email: str) -> Row[User, StaffMember] | None:
+    return db.session.execute(
         select(User, StaffMember).join(StaffMember).where(User.email == email, StaffMember.active)
     ).first()
+
+
+def sign_in(email: str, password: str) -> PasswordSession:
+    row = find_active_account(email)
     password_hash = get_dummy_hash() if row is None else row.User.password_hash
     if not verify_password(password_hash, password) or row is None:
         raise InvalidCredentialsError("email or password is incorrect")
@@ -48,6 +52,8 @@ def verify_code(actor: Actor, code: str, device: str) -> str:
         user.totp_secret, user.pending_totp_secret = user.pending_totp_secret, None
         user.is_enrolled = True
         revoke_all_sessions(actor.staff_id)
+    elif user.totp_secret is None:
+        raise AuthenticatorRemovedError("account has no authenticator; use /auth/recover")
     else:
         consume_code(user, user.totp_secret, code)
         revoke_session(actor.session_id)

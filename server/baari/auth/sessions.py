@@ -99,3 +99,9 @@ def revoke_session(session_id: UUID) -> None:
 
 def revoke_all_sessions(staff_id: UUID) -> None:
     db.session.execute(delete(Session).where(Session.staff_id == staff_id))
+
+
+def revoke_other_sessions(actor: Actor) -> None:
+    db.session.execute(
+        delete(Session).where(Session.staff_id == actor.staff_id, Session.id != actor.session_id)
+    )

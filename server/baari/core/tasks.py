@@ -8,6 +8,7 @@ from celery.exceptions import SoftTimeLimitExceeded
 from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 
+from baari.config import Settings
 from baari.core.errors import TaskQueueUnavailableError
 
 
@@ -29,14 +30,14 @@ EMAIL_TASK_OPTIONS: RetryOptions = {
 }
 
 
-def create_celery(app: Flask, redis_url: str) -> Celery:
+def create_celery(app: Flask, settings: Settings) -> Celery:
     class AppContextTask(Task[Any, Any]):
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery: Celery[Any] = Celery(app.name, broker=redis_url, task_cls=AppContextTask)
-    celery.conf.update(task_ignore_result=True, timezone="Asia/Kolkata")
+    celery: Celery[Any] = Celery(app.name, broker=settings.redis_url, task_cls=AppContextTask)
+    celery.conf.update(task_default_queue=settings.task_queue, task_ignore_result=True, timezone="Asia/Kolkata")
     return celery
 
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from baari.auth.models import Role
 from baari.auth.permissions import Permission
-from baari.auth.schemas import NewPassword
+from baari.auth.schemas import NewPassword, Password, SingleUseCodeRequest, TotpCode
 from baari.clinics.models import ClinicStatus
 from baari.core.schemas import Email, RequiredLine, Schema
 
@@ -32,3 +32,25 @@ class CurrentMember(Schema):
     permissions: list[Permission]
     doctor_id: UUID | None
     clinic: ClinicSummary
+
+
+class InvitationPreview(Schema):
+    clinic_name: str
+    email: str
+    role: Role
+
+
+class AcceptInvitationRequest(SingleUseCodeRequest):
+    name: RequiredLine
+    password: NewPassword
+
+
+class AccountDeletionPreview(Schema):
+    is_last_admin: bool
+
+
+class DeleteAccountRequest(Schema):
+    password: Password
+    code: TotpCode
+    # The last admin's consent to suspending the clinic; without it the answer is 409.
+    should_close_clinic: bool = False

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import select
 
 from baari.auth.models import Role, StaffMember, User
@@ -14,15 +16,24 @@ from baari.registration.schemas import CurrentMember, SignUpRequest
 DEFAULT_DEPARTMENT_NAME = "General"
 
 
-def sign_up(request: SignUpRequest) -> PasswordSession:
-    user = User(email=request.email, password_hash=hash_password(request.password))
-    clinic = Clinic(name=request.clinic_name)
-    db.session.add_all([user, clinic])
+def create_account(
+    clinic_id: UUID, role: Role, email: str, password: str, name: str = ""
+) -> PasswordSession:
+    user = User(email=email, password_hash=hash_password(password))
+    db.session.add(user)
     db.session.flush()
-    member = StaffMember(clinic_id=clinic.id, user_id=user.id, email=user.email, role=Role.ADMIN)
-    db.session.add_all([member, Department(clinic_id=clinic.id, name=DEFAULT_DEPARTMENT_NAME)])
+    member = StaffMember(clinic_id=clinic_id, user_id=user.id, name=name, email=email, role=role)
+    db.session.add(member)
     db.session.flush()
     return create_password_session(user, member)
+
+
+def sign_up(request: SignUpRequest) -> PasswordSession:
+    clinic = Clinic(name=request.clinic_name)
+    db.session.add(clinic)
+    db.session.flush()
+    db.session.add(Department(clinic_id=clinic.id, name=DEFAULT_DEPARTMENT_NAME))
+    return create_account(clinic.id, Role.ADMIN, request.email, request.password)
 
 
 def get_current_member(actor: Actor) -> CurrentMember:

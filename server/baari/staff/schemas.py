@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from baari.auth.models import Role
-from baari.core.schemas import Schema
+from baari.core.schemas import Email, Schema
 
 
 class StaffMemberView(Schema):
@@ -24,3 +24,16 @@ class InvitationView(Schema):
 class StaffList(Schema):
     items: list[StaffMemberView]
     invitations: list[InvitationView]
+
+
+class InvitationRequest(Schema):
+    email: Email
+    role: Role
+
+
+class RoleChangeRequest(Schema):
+    role: Role
+
+
+class AuthenticatorReset(Schema):
+    code: str

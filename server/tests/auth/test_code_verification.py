@@ -1,23 +1,12 @@
 import pytest
 
+from tests.support.accounts import WRONG_CODE, submit_code
 from tests.support.clients import (
     create_client,
     create_member_client,
     generate_code,
     run_concurrently,
 )
-from tests.support.factories import create_member
-
-WRONG_CODE = "000000"
-
-
-@pytest.fixture
-def member(clinic):
-    return create_member(clinic)
-
-
-def submit_code(client, code):
-    return client.post("/auth/totp/verify", json={"code": code, "device": "Pixel 8"})
 
 
 def verify_in_new_session(member, code):

@@ -1,21 +1,11 @@
-import pytest
-
+from tests.support.accounts import sign_in
 from tests.support.clients import create_client
-from tests.support.factories import PASSWORD, create_member, generate_email
-
-
-def sign_in(email, password=PASSWORD):
-    return create_client().post("/auth/signin", json={"email": email, "password": password})
+from tests.support.factories import create_member, generate_email
 
 
 def fail_sign_in(email, attempt_count):
     for _ in range(attempt_count):
         sign_in(email, "wrong password")
-
-
-@pytest.fixture
-def member(clinic):
-    return create_member(clinic)
 
 
 def test_email_is_trimmed_and_case_insensitive(clinic):
