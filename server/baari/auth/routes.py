@@ -22,7 +22,7 @@ from baari.core.encryption import calculate_hmac
 from baari.core.rate_limits import limiter
 from baari.core.schemas import NO_CONTENT
 
-blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
+blueprint = APIBlueprint("auth", __name__, url_prefix="/auth", cli_group="auth")
 blueprint.register_blueprint(password_routes.blueprint)
 blueprint.register_blueprint(recovery_routes.blueprint)
 blueprint.cli.add_command(commands.reset_authenticator)

@@ -37,7 +37,9 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
                 return self.run(*args, **kwargs)
 
     celery: Celery[Any] = Celery(app.name, broker=settings.redis_url, task_cls=AppContextTask)
-    celery.conf.update(task_default_queue=settings.task_queue, task_ignore_result=True, timezone="Asia/Kolkata")
+    celery.conf.update(
+        task_default_queue=settings.task_queue, task_ignore_result=True, timezone="Asia/Kolkata"
+    )
     return celery
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
 from baari.auth.models import StaffMember, User
 from baari.auth.password_changes import confirm_password
@@ -12,6 +12,7 @@ from baari.clinics.models import Clinic, ClinicStatus
 from baari.core.clock import get_now
 from baari.core.database import db
 from baari.doctors.models import Doctor
+from baari.doctors.service import list_doctors, lock_doctors
 from baari.registration.schemas import AccountDeletionPreview, DeleteAccountRequest
 from baari.slots.models import BOOKING_GRACE_PERIOD, Slot, SlotState
 from baari.staff.members import check_not_last_admin, is_last_admin, lock_member
@@ -22,13 +23,8 @@ def close_clinic(clinic_id: UUID) -> None:
     db.session.get_one(Clinic, clinic_id).status = ClinicStatus.SUSPENDED
     db.session.execute(delete(Invitation).filter_by(clinic_id=clinic_id))
     db.session.execute(update(StaffMember).filter_by(clinic_id=clinic_id).values(active=False))
-    # The doctors' locks make this wait for a bulk publish that is in progress.
-    doctor_ids = db.session.scalars(
-        select(Doctor.id)
-        .filter_by(clinic_id=clinic_id)
-        .order_by(Doctor.id)
-        .with_for_update(key_share=True)
-    ).all()
+    doctor_ids = [doctor.id for doctor in list_doctors(clinic_id)]
+    lock_doctors(clinic_id, doctor_ids)
     db.session.execute(
         update(Slot)
         .where(
