@@ -144,6 +144,94 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/forgot`,
+        method: "POST",
+        body: queryArg.forgotPasswordRequest,
+      }),
+    }),
+    acceptInvitation: build.mutation<
+      AcceptInvitationApiResponse,
+      AcceptInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/invitation/accept`,
+        method: "POST",
+        body: queryArg.acceptInvitationRequest,
+      }),
+    }),
+    previewInvitation: build.mutation<
+      PreviewInvitationApiResponse,
+      PreviewInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/invitation/preview`,
+        method: "POST",
+        body: queryArg.singleUseCodeRequest,
+      }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password/change`,
+        method: "POST",
+        body: queryArg.changePasswordRequest,
+      }),
+    }),
+    resetPassword: build.mutation<
+      ResetPasswordApiResponse,
+      ResetPasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password/reset`,
+        method: "POST",
+        body: queryArg.resetPasswordRequest,
+      }),
+    }),
+    recoverAccount: build.mutation<
+      RecoverAccountApiResponse,
+      RecoverAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/recover`,
+        method: "POST",
+        body: queryArg.singleUseCodeRequest,
+      }),
+    }),
+    getRecoveryCodeStatus: build.query<
+      GetRecoveryCodeStatusApiResponse,
+      GetRecoveryCodeStatusApiArg
+    >({
+      query: () => ({ url: `/auth/recovery-codes` }),
+    }),
+    replaceRecoveryCodes: build.mutation<
+      ReplaceRecoveryCodesApiResponse,
+      ReplaceRecoveryCodesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/recovery-codes`,
+        method: "POST",
+        body: queryArg.passwordConfirmation,
+      }),
+    }),
+    listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+      query: () => ({ url: `/auth/sessions` }),
+    }),
+    signOutDevice: build.mutation<
+      SignOutDeviceApiResponse,
+      SignOutDeviceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/sessions/${queryArg.sessionId}`,
+        method: "DELETE",
+      }),
+    }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: (queryArg) => ({
         url: `/auth/signin`,
@@ -380,6 +468,22 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.memberNameRequest,
       }),
     }),
+    previewAccountDeletion: build.query<
+      PreviewAccountDeletionApiResponse,
+      PreviewAccountDeletionApiArg
+    >({
+      query: () => ({ url: `/me/deletion` }),
+    }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/deletion`,
+        method: "POST",
+        body: queryArg.deleteAccountRequest,
+      }),
+    }),
     listRecentPatients: build.query<
       ListRecentPatientsApiResponse,
       ListRecentPatientsApiArg
@@ -558,6 +662,71 @@ const injectedRtkApi = api.injectEndpoints({
     listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
       query: () => ({ url: `/staff` }),
     }),
+    createInvitation: build.mutation<
+      CreateInvitationApiResponse,
+      CreateInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/invitations`,
+        method: "POST",
+        body: queryArg.invitationRequest,
+      }),
+    }),
+    revokeInvitation: build.mutation<
+      RevokeInvitationApiResponse,
+      RevokeInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/invitations/${queryArg.invitationId}`,
+        method: "DELETE",
+      }),
+    }),
+    resendInvitation: build.mutation<
+      ResendInvitationApiResponse,
+      ResendInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/invitations/${queryArg.invitationId}/resend`,
+        method: "POST",
+      }),
+    }),
+    deactivateStaffMember: build.mutation<
+      DeactivateStaffMemberApiResponse,
+      DeactivateStaffMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/${queryArg.staffId}/deactivate`,
+        method: "POST",
+      }),
+    }),
+    reactivateStaffMember: build.mutation<
+      ReactivateStaffMemberApiResponse,
+      ReactivateStaffMemberApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/${queryArg.staffId}/reactivate`,
+        method: "POST",
+      }),
+    }),
+    resetStaffAuthenticator: build.mutation<
+      ResetStaffAuthenticatorApiResponse,
+      ResetStaffAuthenticatorApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/${queryArg.staffId}/reset-authenticator`,
+        method: "POST",
+      }),
+    }),
+    changeStaffRole: build.mutation<
+      ChangeStaffRoleApiResponse,
+      ChangeStaffRoleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/${queryArg.staffId}/role`,
+        method: "PUT",
+        body: queryArg.roleChangeRequest,
+      }),
+    }),
     listTransactions: build.query<
       ListTransactionsApiResponse,
       ListTransactionsApiArg
@@ -713,6 +882,49 @@ export type ListAuditEntriesApiArg = {
   patientId?: string | null;
   date?: string | null;
 };
+export type RequestPasswordResetApiResponse =
+  /** status 202 Successful response */ any;
+export type RequestPasswordResetApiArg = {
+  forgotPasswordRequest: ForgotPasswordRequest;
+};
+export type AcceptInvitationApiResponse =
+  /** status 201 Successful response */ PasswordSession;
+export type AcceptInvitationApiArg = {
+  acceptInvitationRequest: AcceptInvitationRequest;
+};
+export type PreviewInvitationApiResponse =
+  /** status 200 Successful response */ InvitationPreview;
+export type PreviewInvitationApiArg = {
+  singleUseCodeRequest: SingleUseCodeRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type ResetPasswordApiResponse = unknown;
+export type ResetPasswordApiArg = {
+  resetPasswordRequest: ResetPasswordRequest;
+};
+export type RecoverAccountApiResponse =
+  /** status 200 Successful response */ PasswordSession;
+export type RecoverAccountApiArg = {
+  singleUseCodeRequest: SingleUseCodeRequest;
+};
+export type GetRecoveryCodeStatusApiResponse =
+  /** status 200 Successful response */ RecoveryCodeStatus;
+export type GetRecoveryCodeStatusApiArg = void;
+export type ReplaceRecoveryCodesApiResponse =
+  /** status 201 Successful response */ RecoveryCodes;
+export type ReplaceRecoveryCodesApiArg = {
+  passwordConfirmation: PasswordConfirmation;
+};
+export type ListDevicesApiResponse =
+  /** status 200 Successful response */ SignedInDeviceList;
+export type ListDevicesApiArg = void;
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  sessionId: string;
+};
 export type SignInApiResponse =
   /** status 200 Successful response */ PasswordSession;
 export type SignInApiArg = {
@@ -849,6 +1061,13 @@ export type UpdateCurrentMemberApiResponse =
 export type UpdateCurrentMemberApiArg = {
   memberNameRequest: MemberNameRequest;
 };
+export type PreviewAccountDeletionApiResponse =
+  /** status 200 Successful response */ AccountDeletionPreview;
+export type PreviewAccountDeletionApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  deleteAccountRequest: DeleteAccountRequest;
+};
 export type ListRecentPatientsApiResponse =
   /** status 200 Successful response */ RecentPatientList;
 export type ListRecentPatientsApiArg = void;
@@ -957,6 +1176,38 @@ export type UnblockSlotApiArg = {
 export type ListStaffApiResponse =
   /** status 200 Successful response */ StaffList;
 export type ListStaffApiArg = void;
+export type CreateInvitationApiResponse =
+  /** status 201 Successful response */ InvitationView;
+export type CreateInvitationApiArg = {
+  invitationRequest: InvitationRequest;
+};
+export type RevokeInvitationApiResponse = unknown;
+export type RevokeInvitationApiArg = {
+  invitationId: string;
+};
+export type ResendInvitationApiResponse =
+  /** status 200 Successful response */ InvitationView;
+export type ResendInvitationApiArg = {
+  invitationId: string;
+};
+export type DeactivateStaffMemberApiResponse = unknown;
+export type DeactivateStaffMemberApiArg = {
+  staffId: string;
+};
+export type ReactivateStaffMemberApiResponse = unknown;
+export type ReactivateStaffMemberApiArg = {
+  staffId: string;
+};
+export type ResetStaffAuthenticatorApiResponse =
+  /** status 200 Successful response */ AuthenticatorReset;
+export type ResetStaffAuthenticatorApiArg = {
+  staffId: string;
+};
+export type ChangeStaffRoleApiResponse = unknown;
+export type ChangeStaffRoleApiArg = {
+  staffId: string;
+  roleChangeRequest: RoleChangeRequest;
+};
 export type ListTransactionsApiResponse =
   /** status 200 Successful response */ TransactionPage;
 export type ListTransactionsApiArg = {
@@ -1026,10 +1277,13 @@ export type AppointmentList = {
 export type ErrorResponse = {
   code:
     | "account_locked"
+    | "already_invited"
+    | "already_member"
     | "already_paid"
     | "already_refunded"
     | "appointment_cancelled"
     | "appointment_moved"
+    | "authenticator_removed"
     | "bad_request"
     | "code_already_used"
     | "database_unavailable"
@@ -1040,17 +1294,21 @@ export type ErrorResponse = {
     | "email_taken"
     | "forbidden"
     | "id_conflict"
+    | "incorrect_password"
     | "internal_error"
     | "invalid_code"
     | "invalid_credentials"
+    | "invalid_email_code"
     | "invalid_exit_pin"
     | "invalid_transition"
+    | "last_admin"
     | "login_already_linked"
     | "no_free_time"
     | "no_show_too_early"
     | "not_found"
     | "not_refundable"
     | "not_today"
+    | "own_authenticator"
     | "payload_too_large"
     | "payout_account_changed"
     | "photo_limit_reached"
@@ -1180,9 +1438,52 @@ export type AuditEntryPage = {
   items: AuditEntryView[];
   nextCursor: string | null;
 };
+export type ForgotPasswordRequest = {
+  email: string;
+};
 export type PasswordSession = {
   accessToken: string;
   isEnrolled: boolean;
+};
+export type AcceptInvitationRequest = {
+  code: string;
+  name: string;
+  password: string;
+};
+export type InvitationPreview = {
+  clinicName: string;
+  email: string;
+  role: Role;
+};
+export type SingleUseCodeRequest = {
+  code: string;
+};
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type ResetPasswordRequest = {
+  code: string;
+  password: string;
+};
+export type RecoveryCodeStatus = {
+  remainingCount: number;
+};
+export type RecoveryCodes = {
+  codes: string[];
+};
+export type PasswordConfirmation = {
+  password: string;
+};
+export type SignedInDevice = {
+  createdAt: string;
+  device: string;
+  id: string;
+  isCurrent: boolean;
+  lastUsedAt: string;
+};
+export type SignedInDeviceList = {
+  items: SignedInDevice[];
 };
 export type SignInRequest = {
   email: string;
@@ -1366,6 +1667,14 @@ export type CurrentMember = {
 export type MemberNameRequest = {
   name: string;
 };
+export type AccountDeletionPreview = {
+  isLastAdmin: boolean;
+};
+export type DeleteAccountRequest = {
+  code: string;
+  password: string;
+  shouldCloseClinic?: boolean;
+};
 export type RecentPatient = {
   birthYear: number;
   id: string;
@@ -1516,6 +1825,16 @@ export type StaffList = {
   invitations: InvitationView[];
   items: StaffMemberView[];
 };
+export type InvitationRequest = {
+  email: string;
+  role: Role;
+};
+export type AuthenticatorReset = {
+  code: string;
+};
+export type RoleChangeRequest = {
+  role: Role;
+};
 export type TransactionPage = {
   items: TransactionView[];
   nextCursor: string | null;
@@ -1565,6 +1884,18 @@ export const {
   useLazyGetWaitEstimateQuery,
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
+  useRequestPasswordResetMutation,
+  useAcceptInvitationMutation,
+  usePreviewInvitationMutation,
+  useChangePasswordMutation,
+  useResetPasswordMutation,
+  useRecoverAccountMutation,
+  useGetRecoveryCodeStatusQuery,
+  useLazyGetRecoveryCodeStatusQuery,
+  useReplaceRecoveryCodesMutation,
+  useListDevicesQuery,
+  useLazyListDevicesQuery,
+  useSignOutDeviceMutation,
   useSignInMutation,
   useSignOutMutation,
   useSignUpMutation,
@@ -1610,6 +1941,9 @@ export const {
   useGetCurrentMemberQuery,
   useLazyGetCurrentMemberQuery,
   useUpdateCurrentMemberMutation,
+  usePreviewAccountDeletionQuery,
+  useLazyPreviewAccountDeletionQuery,
+  useDeleteAccountMutation,
   useListRecentPatientsQuery,
   useLazyListRecentPatientsQuery,
   useSearchPatientsQuery,
@@ -1642,6 +1976,13 @@ export const {
   useUnblockSlotMutation,
   useListStaffQuery,
   useLazyListStaffQuery,
+  useCreateInvitationMutation,
+  useRevokeInvitationMutation,
+  useResendInvitationMutation,
+  useDeactivateStaffMemberMutation,
+  useReactivateStaffMemberMutation,
+  useResetStaffAuthenticatorMutation,
+  useChangeStaffRoleMutation,
   useListTransactionsQuery,
   useLazyListTransactionsQuery,
   useExportTransactionsQuery,
