@@ -24,8 +24,3 @@ class NotRefundableError(ApiError):
 
     status = HTTPStatus.CONFLICT
     code = "not_refundable"
-
-
-class PayoutAccountChangedError(ApiError):
-    status = HTTPStatus.CONFLICT
-    code = "payout_account_changed"

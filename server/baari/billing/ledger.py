@@ -1,4 +1,4 @@
-"""The only writer of payments, refunds and an appointment's payment state.
+"""The only writer of ledger rows and of an appointment's payment state.
 
 Lock order: appointment, receipt counter.
 """
@@ -78,3 +78,10 @@ def record_refund(refund: Transaction, payment: Transaction) -> None:
     refund.method = payment.method
     set_amounts(refund, payment.base_paise, payment.gst_rate_basis_points)
     record_transaction(refund, payment.appointment_id)
+
+
+def record_payout(payout: Transaction, clinic_id: UUID, total_paise: int) -> None:
+    payout.clinic_id = clinic_id
+    set_amounts(payout, total_paise, gst_rate_basis_points=0)
+    db.session.add(payout)
+    db.session.flush()

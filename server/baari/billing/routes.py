@@ -10,10 +10,7 @@ from baari.auth.permissions import Permission
 from baari.billing import bills, counter, export, payout_settings, queries, schemas, summary
 from baari.billing.payout_schemas import PayoutAccountRequest, PayoutSettings, UpiIdRequest
 
-CSV_RESPONSE: dict[str, Any] = {
-    "description": "The ledger",
-    "content": {"text/csv": {"schema": {"type": "string"}}},
-}
+CSV_SCHEMA: dict[str, Any] = {"type": "string"}
 
 blueprint = APIBlueprint("billing", __name__)
 
@@ -78,7 +75,7 @@ def list_transactions(query: schemas.LedgerQuery) -> schemas.TransactionPage:
 @blueprint.get("/transactions/export")
 @require_permission(Permission.VIEW_ACCOUNTS)
 @blueprint.input(schemas.PeriodQuery, location="query", arg_name="query")
-@blueprint.doc(responses={200: CSV_RESPONSE})
+@blueprint.output(CSV_SCHEMA, content_type="text/csv")
 def export_transactions(query: schemas.PeriodQuery) -> Response:
     chunks = export.generate_csv(get_actor().clinic_id, query.bounds)
     return Response(

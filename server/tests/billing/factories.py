@@ -34,14 +34,12 @@ def create_refund(payment, **overrides):
 
 
 def create_payout(clinic, total_paise=100000, **overrides):
-    payout = Transaction(
-        clinic_id=clinic.id,
-        kind=TransactionKind.PAYOUT,
-        method=PaymentMethod.ONLINE,
-        **{"occurred_at": get_now(), **overrides},
-    )
-    ledger.set_amounts(payout, total_paise, 0)
-    return save_entity(payout)
+    fields = {"occurred_at": get_now(), **overrides}
+    payout = Transaction(kind=TransactionKind.PAYOUT, method=PaymentMethod.ONLINE, **fields)
+    with get_app().app_context():
+        ledger.record_payout(payout, clinic.id, total_paise)
+        db.session.commit()
+    return payout
 
 
 def create_payout_account(clinic, **overrides):
