@@ -1,10 +1,11 @@
-"""What patients may see: live clinics, their active doctors and their open slots."""
+"""What patients may see: live clinics, their photos, active doctors and open slots."""
 
 from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from baari.clinics.models import Clinic, ClinicStatus
+from baari.clinics.models import Clinic, ClinicPhoto, ClinicStatus
+from baari.clinics.photos import get_photo, list_photos
 from baari.core.clock import get_now
 from baari.core.database import db, fetch_one
 from baari.core.pagination import fetch_page
@@ -62,8 +63,13 @@ def get_clinic_profile(clinic_id: UUID) -> PlatformClinic:
         phone=clinic.phone,
         registration_no=clinic.registration_no,
         gst_rate_basis_points=clinic.gst_rate_basis_points,
+        photo_ids=[photo.id for photo in list_photos(clinic.id)],
         doctors=list_active_doctors(clinic.id),
     )
+
+
+def get_clinic_photo(clinic_id: UUID, photo_id: UUID) -> ClinicPhoto:
+    return get_photo(get_live_clinic(clinic_id).id, photo_id)
 
 
 def list_open_slots(clinic_id: UUID, query: SlotQuery) -> list[Slot]:

@@ -37,6 +37,14 @@ def get_live_clinic(clinic_id: UUID) -> schemas.PlatformClinic:
     return directory.get_clinic_profile(clinic_id)
 
 
+@blueprint.get("/clinics/<uuid:clinic_id>/photos/<uuid:photo_id>")
+@require_service_key
+@blueprint.output(IMAGE_SCHEMA, content_type="image/*")
+def get_live_clinic_photo(clinic_id: UUID, photo_id: UUID) -> Response:
+    photo = directory.get_clinic_photo(clinic_id, photo_id)
+    return build_image_response(photo.object_key, photo.mime_type)
+
+
 @blueprint.get("/clinics/<uuid:clinic_id>/slots")
 @require_service_key
 @blueprint.input(SlotQuery, location="query", arg_name="query")

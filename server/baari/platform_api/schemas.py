@@ -51,6 +51,8 @@ class PlatformClinic(PlatformClinicSummary):
     phone: str | None
     registration_no: str
     gst_rate_basis_points: int
+    # The cover photo is first.
+    photo_ids: list[UUID]
     doctors: list[PlatformDoctor]
 
 

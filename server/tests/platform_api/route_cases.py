@@ -3,6 +3,7 @@ from tests.support.route_cases import RouteCase
 ROUTE_NAMES = [
     "list_live_clinics",
     "get_live_clinic",
+    "get_live_clinic_photo",
     "list_platform_slots",
     "create_platform_patient",
     "create_platform_booking",

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.clinics.factories import create_photos
 from tests.support.factories import (
     TODAY,
     create_appointment,
@@ -41,6 +42,20 @@ def test_profile_omits_inactive_doctors(platform_client, clinic, doctor):
     assert [item["id"] for item in profile["doctors"]] == [str(doctor.id)]
 
 
+def test_profile_lists_photos_in_order(platform_client, admin_client, clinic):
+    photo_ids = create_photos(admin_client, 2)
+
+    assert platform_client.get(f"/platform/clinics/{clinic.id}").json["photoIds"] == photo_ids
+
+
+def test_photo_is_served_as_an_image(platform_client, admin_client, clinic):
+    (photo_id,) = create_photos(admin_client, 1)
+
+    response = platform_client.get(f"/platform/clinics/{clinic.id}/photos/{photo_id}")
+
+    assert response.mimetype == "image/jpeg"
+
+
 def test_only_open_future_slots_are_listed(platform_client, doctor):
     create_slot(doctor, parse_ist("09:55"))
     create_slot(doctor, state="blocked")
@@ -70,6 +85,13 @@ class TestClinicThatIsNotLive:
 
     def test_has_no_profile(self, platform_client, clinic):
         assert platform_client.get(f"/platform/clinics/{clinic.id}").status_code == 404
+
+    def test_has_no_photos(self, platform_client, admin_client, clinic):
+        (photo_id,) = create_photos(admin_client, 1)
+
+        response = platform_client.get(f"/platform/clinics/{clinic.id}/photos/{photo_id}")
+
+        assert response.status_code == 404
 
     def test_has_no_slots(self, platform_client, doctor):
         assert get_slots(platform_client, doctor).status_code == 404
