@@ -1218,7 +1218,8 @@ export type ListTransactionsApiArg = {
   method?: PaymentMethod | null;
   doctorId?: string | null;
 };
-export type ExportTransactionsApiResponse = /** status 200 The ledger */ string;
+export type ExportTransactionsApiResponse =
+  /** status 200 Successful response */ GeneratedSchema;
 export type ExportTransactionsApiArg = {
   period: Period;
   date: string;
@@ -1285,6 +1286,7 @@ export type ErrorResponse = {
     | "appointment_moved"
     | "authenticator_removed"
     | "bad_request"
+    | "clinic_closed"
     | "code_already_used"
     | "database_unavailable"
     | "department_in_use"
@@ -1839,6 +1841,7 @@ export type TransactionPage = {
   items: TransactionView[];
   nextCursor: string | null;
 };
+export type GeneratedSchema = {};
 export type RefundRequest = {
   id: string;
   reason: string;
