@@ -1,9 +1,12 @@
 """Validates uploaded images and re-encodes them without their metadata."""
 
 from dataclasses import dataclass
-from io import BytesIO
+from io import BufferedReader, BytesIO, RawIOBase
+from tempfile import TemporaryFile
 from threading import BoundedSemaphore
+from typing import cast
 
+import gevent
 from flask import request
 from PIL import Image, ImageOps
 from werkzeug.datastructures import FileStorage
@@ -33,10 +36,19 @@ class SanitizedImage:
     mime_type: str
 
 
+class YieldingReader(BufferedReader):
+    """Lets other requests run between the chunks of a body that arrives without a pause."""
+
+    def read(self, size: int | None = -1) -> bytes:
+        gevent.sleep(0.001)
+        return super().read(size)
+
+
 def prepare_multipart_request() -> None:
     """A `before_request` handler: only multipart requests may exceed MAX_CONTENT_LENGTH."""
     if request.mimetype == "multipart/form-data":
         request.max_content_length = MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES
+        request.stream = YieldingReader(cast(RawIOBase, request.stream))
         # Authentication took a pooled connection, and the body may take minutes to arrive.
         db.session.close()
 
@@ -57,10 +69,12 @@ def decode_image(content: bytes) -> Image.Image:
 
 
 def encode_image(image: Image.Image, image_format: str) -> bytes:
-    output = BytesIO()
     icc_profile = image.info.get("icc_profile")
-    image.save(output, image_format, quality=92, compress_level=3, icc_profile=icc_profile)
-    return output.getvalue()
+    # Pillow's JPEG encoder releases the GIL only when it writes to a file descriptor.
+    with TemporaryFile() as output:
+        image.save(output, image_format, quality=92, compress_level=3, icc_profile=icc_profile)
+        output.seek(0)
+        return output.read()
 
 
 def create_thumbnail(image: Image.Image) -> Image.Image:
@@ -89,7 +103,7 @@ def sanitize_image(content: bytes) -> SanitizedImage:
 def read_uploaded_image(file: FileStorage) -> SanitizedImage:
     """Call it before the view's first query, so that no connection is held while it waits."""
     with decoding_semaphore:
-        content = file.read()
+        content = run_in_threadpool(file.read)
         if len(content) > MAX_IMAGE_BYTES:
             raise PayloadTooLargeError(
                 f"file must be at most {MAX_IMAGE_BYTES} bytes, got {len(content)}"

@@ -1,5 +1,6 @@
 """Encrypted file storage, on a directory or any other fsspec URL such as s3://bucket/prefix."""
 
+from contextvars import copy_context
 from typing import cast
 from uuid import uuid4
 
@@ -8,6 +9,7 @@ from apiflask import FileSchema
 from flask import Response, current_app
 
 from baari.core.encryption import decrypt_bytes, encrypt_bytes
+from baari.core.threadpool import run_in_threadpool
 
 # For a view that returns `build_image_response`: `output(IMAGE_SCHEMA, content_type="image/*")`.
 IMAGE_SCHEMA = FileSchema(type="string", format="binary")
@@ -20,8 +22,12 @@ class MediaStorage:
     def create_object(self, prefix: str, content: bytes) -> str:
         """Store `content` and return its generated object key."""
         object_key = f"{prefix}/{uuid4()}"
-        self.objects[object_key] = encrypt_bytes(content)
+        # The copied context carries the settings, and so the key, to the pool thread.
+        run_in_threadpool(copy_context().run, self.write_object, object_key, content)
         return object_key
+
+    def write_object(self, object_key: str, content: bytes) -> None:
+        self.objects[object_key] = encrypt_bytes(content)
 
     def read_object(self, object_key: str) -> bytes:
         return decrypt_bytes(self.objects[object_key])

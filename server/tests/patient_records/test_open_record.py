@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import Engine, event
 
 from tests.audit.factories import list_audit_actions
+from tests.billing.factories import create_payment, create_refund
 from tests.patient_records.factories import open_record
 from tests.recalls.factories import create_recall
 from tests.reports.factories import create_report
@@ -91,6 +92,16 @@ def test_visits_are_newest_first_with_their_reports(desk_client, doctor, patient
         (visit["appointment"]["id"], [report["caption"] for report in visit["reports"]])
         for visit in visits
     ] == [(str(later.id), []), (str(earlier.id), ["Left wrist"])]
+
+
+def test_visit_shows_payments_less_refunds(desk_client, doctor, patient):
+    appointment = create_appointment(doctor, patient=patient, status="done")
+    create_refund(create_payment(appointment, base_paise=80000))
+    create_payment(appointment, base_paise=50000)
+
+    (visit,) = open_record(desk_client, patient.id).json["visits"]
+
+    assert visit["paidPaise"] == 59000
 
 
 def test_record_holds_open_recalls_of_any_date(desk_client, doctor, patient):
