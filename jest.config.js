@@ -7,6 +7,7 @@ const esModulePackages = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'uuid',
+  'otpauth',
   'immer',
   'react-redux',
 ];

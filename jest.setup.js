@@ -20,3 +20,10 @@ beforeEach(() => {
   jest.clearAllMocks();
   require('@react-native-async-storage/async-storage/jest').clearAllMockStorages();
 });
+
+// The first render of the whole app compiles every screen.
+jest.setTimeout(60_000);
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 15_000,
+});
+require('@shopify/flash-list/jestSetup');

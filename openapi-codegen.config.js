@@ -8,6 +8,9 @@ module.exports = {
   hooks: { queries: true, lazyQueries: true, mutations: true },
   // The patient app's server calls these, not the app.
   filterEndpoints: (_name, { path }) => !path.startsWith('/platform/'),
-  // POSTs only so that their arguments stay out of URLs.
-  endpointOverrides: [{ pattern: 'searchPatients', type: 'query' }],
+  // POSTs that are safe to repeat, and that screens read like GETs.
+  endpointOverrides: [
+    { pattern: 'searchPatients', type: 'query' },
+    { pattern: 'startEnrolment', type: 'query' },
+  ],
 };

@@ -1,0 +1,133 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '../../styles/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { type InputComponent, TextInputContext } from './TextInputContext';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  onClose(): void;
+}
+
+function renderBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+    />
+  );
+}
+
+/**
+ * Open while mounted. Its children render in a portal, one render after their
+ * owner, so a text input's state belongs in a component inside the sheet.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  onClose,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <View
+        aria-modal
+        role="dialog"
+        aria-label={title}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.lg}
+          backdropComponent={renderBackdrop}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
+            >
+              <View style={styles.header}>
+                {leading}
+                <View style={styles.titles}>
+                  <AppText role="heading" variant="subheading">
+                    {title}
+                  </AppText>
+                  {subtitle ? (
+                    <AppText variant="secondary" color="textSecondary">
+                      {subtitle}
+                    </AppText>
+                  ) : null}
+                </View>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+              <TextInputContext value={BottomSheetTextInput as InputComponent}>
+                {children}
+              </TextInputContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
+  handle: { width: 40, backgroundColor: colors.divider },
+  content: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    gap: spacing.md,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+});

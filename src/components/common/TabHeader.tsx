@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useCurrentMember } from '../../contexts/CurrentMemberContext';
+import { layout } from '../../styles/layout';
+import { sizes } from '../../styles/theme';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { HeaderBand } from './HeaderBand';
+import { Touchable } from './Touchable';
+
+interface TabHeaderProps extends PropsWithChildren {
+  title: string;
+  /** The line above the title. Defaults to the clinic's name. */
+  overline?: string;
+  actions?: ReactNode;
+}
+
+export function TabHeader({
+  title,
+  overline,
+  actions,
+  children,
+}: TabHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const member = useCurrentMember();
+  return (
+    <HeaderBand>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <AppText
+            variant="secondary"
+            color="textOnPrimarySecondary"
+            numberOfLines={1}
+          >
+            {overline ?? member.clinic.name}
+          </AppText>
+          <AppText
+            role="heading"
+            variant="heading"
+            color="textOnPrimary"
+            numberOfLines={1}
+          >
+            {title}
+          </AppText>
+        </View>
+        {actions}
+        <Touchable
+          aria-label={t('common.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        >
+          <Avatar name={member.name} tone="onBand" size={sizes.touchTarget} />
+        </Touchable>
+      </View>
+      {children}
+    </HeaderBand>
+  );
+}

@@ -1,0 +1,40 @@
+import { OverlayProvider } from '../components/common/OverlayProvider';
+import { CurrentMemberContext } from '../contexts/CurrentMemberContext';
+import { useFeed } from '../hooks/useFeed';
+import { useNewBookingAlert } from '../hooks/useNewBookingAlert';
+import { MemberLoadingScreen } from '../screens/Auth/MemberLoadingScreen';
+import { useGetCurrentMemberQuery } from '../services/api';
+import { accountScreens } from './accountScreens';
+import { billingScreens } from './billingScreens';
+import { practiceScreens } from './practiceScreens';
+import { queueScreens } from './queueScreens';
+import { recordsScreens } from './recordsScreens';
+import { Stack, stackOptions } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+function FeedSubscriber() {
+  useFeed(useNewBookingAlert());
+  return null;
+}
+
+export function SignedInNavigator() {
+  const memberQuery = useGetCurrentMemberQuery();
+  if (memberQuery.data === undefined) {
+    return <MemberLoadingScreen query={memberQuery} />;
+  }
+  return (
+    <CurrentMemberContext value={memberQuery.data}>
+      <OverlayProvider>
+        <FeedSubscriber />
+        <Stack.Navigator screenOptions={stackOptions}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {accountScreens}
+          {billingScreens}
+          {practiceScreens}
+          {queueScreens}
+          {recordsScreens}
+        </Stack.Navigator>
+      </OverlayProvider>
+    </CurrentMemberContext>
+  );
+}

@@ -1,0 +1,13 @@
+import { BookingConfirmationScreen } from '../screens/Today/Booking/BookingConfirmationScreen';
+import { BookingScreen } from '../screens/Today/Booking/BookingScreen';
+import { Stack, taskScreenOptions } from './Stack';
+
+export const queueScreens = (
+  <Stack.Group screenOptions={taskScreenOptions}>
+    <Stack.Screen name="Booking" component={BookingScreen} />
+    <Stack.Screen
+      name="BookingConfirmation"
+      component={BookingConfirmationScreen}
+    />
+  </Stack.Group>
+);

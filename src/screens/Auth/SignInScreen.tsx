@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '../../components/common/Button';
+import { FormTextField } from '../../components/common/FormTextField';
+import {
+  buildNextKeyProps,
+  currentPasswordInput,
+  emailInput,
+} from '../../components/common/inputPresets';
+import { Notice } from '../../components/common/Notice';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSignInMutation } from '../../services/api';
+import type { ScreenProps } from '../../shared/navigation';
+import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
+import { selectWasSessionRevoked } from '../../shared/redux/sessionSlice';
+import { startPasswordSession } from '../../shared/redux/sessionThunks';
+import { emailField, passwordField } from '../../shared/validation/fields';
+import { AuthLayout } from './components/AuthLayout';
+
+const schema = z.object({ email: emailField, password: passwordField });
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const wasRevoked = useAppSelector(selectWasSessionRevoked);
+  const [signIn] = useSignInMutation();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: '', password: '' },
+  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async signInRequest => {
+      const session = await signIn({ signInRequest }).unwrap();
+      await dispatch(startPasswordSession(session));
+    },
+  );
+
+  return (
+    <AuthLayout
+      title={t('auth.signIn.title')}
+      subtitle={t('auth.signIn.subtitle')}
+    >
+      {wasRevoked && (
+        <Notice tone="info" message={t('errors.unauthenticated')} />
+      )}
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('common.fields.email')}
+        {...emailInput}
+        {...buildNextKeyProps(() => form.setFocus('password'))}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('common.fields.password')}
+        {...currentPasswordInput}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      <Notice message={errorMessage} />
+      <Button
+        label={t('auth.signIn.submit')}
+        isBusy={isSubmitting}
+        onPress={submitForm}
+      />
+      <Button
+        label={t('auth.signIn.signUp')}
+        variant="secondary"
+        onPress={() => navigation.navigate('SignUp')}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,3 @@
+import { generatedApi } from '../generated/endpoints';
+
+generatedApi.enhanceEndpoints({ endpoints: {} });

@@ -1,0 +1,5 @@
+import { generatedApi } from '../generated/endpoints';
+
+generatedApi.enhanceEndpoints({
+  endpoints: { searchPatients: { providesTags: ['Patients'] } },
+});

@@ -1,0 +1,5 @@
+export type BillingParamList = {
+  CollectPayment: { appointmentId: string };
+  Receipt: { appointmentId: string };
+  CounterSummary: undefined;
+};

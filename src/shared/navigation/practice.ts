@@ -1,0 +1,4 @@
+export type PracticeParamList = {
+  ClinicSetup: undefined;
+  GstRate: undefined;
+};
