@@ -18,6 +18,8 @@ class DevEnvironment(BaseSettings):
     dev_host: str = "127.0.0.1"
     api_port: int = 8000
     preview_port: int = 5173
+    # Shifts the clock, so that browser tests and screenshots run at a fixed hour.
+    dev_clock_offset_seconds: float = 0
     dev_data_directory: Path = DEV_DIRECTORY / ".data"
 
     @property
