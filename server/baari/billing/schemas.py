@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
@@ -150,5 +150,6 @@ class CollectionSummary(Totals):
 
 
 class CounterSummary(Totals):
+    date: date
     by_method: list[MethodTotals]
     by_collector: list[PersonTotals]

@@ -154,12 +154,14 @@ def summarize_period(clinic_id: UUID, query: PeriodQuery) -> CollectionSummary:
 
 
 def summarize_counter_today(clinic_id: UUID) -> CounterSummary:
-    bounds = get_period_bounds(Period.DAY, get_today())
+    today = get_today()
+    bounds = get_period_bounds(Period.DAY, today)
     subtotals = [
         row for row in fetch_subtotals(clinic_id, bounds, DAY) if row.method in COUNTER_METHODS
     ]
     return CounterSummary(
         **calculate_totals(subtotals),
+        date=today,
         by_method=total_by_method(subtotals, COUNTER_METHODS),
         by_collector=total_by_collector(subtotals),
     )
