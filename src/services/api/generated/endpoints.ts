@@ -249,7 +249,7 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.signUpRequest,
       }),
     }),
-    startEnrolment: build.mutation<
+    startEnrolment: build.query<
       StartEnrolmentApiResponse,
       StartEnrolmentApiArg
     >({
@@ -1570,6 +1570,7 @@ export type CounterSummary = {
   byCollector: PersonTotals[];
   byMethod: MethodTotals[];
   counterPaise: number;
+  date: string;
   gstPaise: number;
   netPaise: number;
   onlinePaise: number;
@@ -1902,7 +1903,8 @@ export const {
   useSignInMutation,
   useSignOutMutation,
   useSignUpMutation,
-  useStartEnrolmentMutation,
+  useStartEnrolmentQuery,
+  useLazyStartEnrolmentQuery,
   useVerifyCodeMutation,
   useGetClinicQuery,
   useLazyGetClinicQuery,
