@@ -20,7 +20,7 @@ export async function captureScreen(
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     // Layout is measured asynchronously, so wait for two equal frames in a row.
-    let previous = Buffer.alloc(0);
+    let previous: Buffer = Buffer.alloc(0);
     for (let attempt = 0; attempt < 8; attempt++) {
       const current = await page.screenshot({
         path: `screenshots/${name}-${viewport.width}.png`,
