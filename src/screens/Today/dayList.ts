@@ -1,3 +1,4 @@
+import { matchesSearch } from '../../components/appointments/appointmentSearch';
 import type { AppointmentStatus, AppointmentView } from '../../services/api';
 import { formatInstant, toEpochMs } from '../../shared/utils/dates';
 
@@ -16,14 +17,6 @@ export type DayListItem =
       isFirst: boolean;
       isLast: boolean;
     };
-
-function matchesSearch(appointment: AppointmentView, searchText: string) {
-  const name = appointment.patientName.toLowerCase();
-  return searchText
-    .toLowerCase()
-    .split(/\s+/)
-    .every(word => name.includes(word) || word === String(appointment.token));
-}
 
 export function filterAppointments(
   appointments: AppointmentView[],
