@@ -105,5 +105,9 @@ export function createAuthRouter(state: FakeState): Router {
     response.json(response.locals.user.member);
   });
 
+  router.patch('/me', ({ body }, response) => {
+    response.json(Object.assign(response.locals.user.member, body));
+  });
+
   return router;
 }

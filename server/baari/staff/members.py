@@ -14,19 +14,23 @@ from baari.staff.schemas import StaffMemberView
 def list_members(clinic_id: UUID) -> list[StaffMemberView]:
     """Members who deleted their account have no user, and are left out."""
     rows = db.session.execute(
-        select(
-            StaffMember.id,
-            StaffMember.name,
-            User.email,
-            StaffMember.role,
-            StaffMember.active,
-            User.totp_secret.is_not(None).label("has_authenticator"),
-        )
+        select(StaffMember, User.email, User.totp_secret.is_not(None))
         .join_from(StaffMember, User)
         .where(StaffMember.clinic_id == clinic_id)
         .order_by(func.lower(StaffMember.name), StaffMember.id)
     )
-    return [StaffMemberView.model_validate(row) for row in rows]
+    return [
+        StaffMemberView(
+            id=member.id,
+            name=member.name,
+            email=email,
+            role=member.role,
+            active=member.active,
+            has_authenticator=has_authenticator,
+            is_last_admin=is_last_admin(member),
+        )
+        for member, email, has_authenticator in rows
+    ]
 
 
 def lock_member(clinic_id: UUID, staff_id: UUID) -> StaffMember:
@@ -43,6 +47,8 @@ def lock_member(clinic_id: UUID, staff_id: UUID) -> StaffMember:
 
 def is_last_admin(member: StaffMember) -> bool:
     """Another admin counts only once enrolled: until then an invitation can replace the account."""
+    if member.role is not Role.ADMIN or not member.active:
+        return False
     has_other_admin = exists().where(
         StaffMember.clinic_id == member.clinic_id,
         StaffMember.id != member.id,
@@ -51,8 +57,7 @@ def is_last_admin(member: StaffMember) -> bool:
         StaffMember.user_id == User.id,
         User.is_enrolled,
     )
-    is_active_admin = member.role is Role.ADMIN and member.active
-    return is_active_admin and not db.session.scalar(select(has_other_admin))
+    return not db.session.scalar(select(has_other_admin))
 
 
 def check_not_last_admin(member: StaffMember) -> None:

@@ -12,6 +12,7 @@ class StaffMemberView(Schema):
     role: Role
     active: bool
     has_authenticator: bool
+    is_last_admin: bool
 
 
 class InvitationView(Schema):

@@ -44,6 +44,12 @@ def test_list_holds_the_clinic_members_by_name(admin_client, member):
     assert [item["name"] for item in items] == ["Anil Rao", "Neha Patil"]
 
 
+def test_list_marks_the_last_admin(admin_client, member):
+    items = admin_client.get("/staff").json["items"]
+
+    assert [item["isLastAdmin"] for item in items] == [True, False]
+
+
 def test_role_change_applies_to_the_next_session(admin_client, member):
     change_role(admin_client, member, "accounts")
 
