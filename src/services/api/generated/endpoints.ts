@@ -1821,6 +1821,7 @@ export type StaffMemberView = {
   email: string;
   hasAuthenticator: boolean;
   id: string;
+  isLastAdmin: boolean;
   name: string;
   role: Role;
 };
