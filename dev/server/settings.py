@@ -43,5 +43,7 @@ def build_settings(environment: DevEnvironment) -> Settings:
         encryption_keys={1: b64encode(b"baari-development-encryption-key")},
         active_encryption_key_id=1,
         mail_sender="Baari <baari@example.com>",
+        is_https_required=False,
+        trusted_proxy_count=0,
         sign_up_rate_limit="10000 per hour",
     )

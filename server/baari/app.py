@@ -9,16 +9,19 @@ from baari.billing.routes import blueprint as billing
 from baari.clinics.routes import blueprint as clinics
 from baari.config import Settings
 from baari.core.access import enforce_access_rule
-from baari.core.database import build_engine_url, db
+from baari.core.database import build_engine_options, build_engine_url, db
 from baari.core.error_handlers import register_error_handlers
 from baari.core.health import blueprint as health
 from baari.core.images import prepare_multipart_request
 from baari.core.mail import Mailer
 from baari.core.media import MediaStorage
 from baari.core.rate_limits import limiter
+from baari.core.request_log import register_request_log
 from baari.core.tasks import create_celery
+from baari.core.transport import configure_transport
 from baari.doctors.routes import blueprint as doctors
 from baari.feed.sockets import create_socketio
+from baari.key_rotation import rotate_keys
 from baari.patient_records.routes import blueprint as patient_records
 from baari.platform_api.routes import blueprint as platform_api
 from baari.recalls.routes import blueprint as recalls
@@ -68,13 +71,8 @@ def create_app(settings: Settings, mailer: Mailer, media_storage: MediaStorage) 
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=build_engine_url(settings.database_url),
-        SQLALCHEMY_ENGINE_OPTIONS={"hide_parameters": True},
+        SQLALCHEMY_ENGINE_OPTIONS=build_engine_options(settings.database_pool_size),
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        MAIL_SERVER=settings.smtp_host,
-        MAIL_PORT=settings.smtp_port,
-        MAIL_USE_TLS=settings.smtp_use_starttls,
-        MAIL_USERNAME=settings.smtp_username,
-        MAIL_PASSWORD=settings.smtp_password,
         MAIL_DEFAULT_SENDER=settings.mail_sender,
     )
     app.extensions.update(
@@ -84,10 +82,13 @@ def create_app(settings: Settings, mailer: Mailer, media_storage: MediaStorage) 
         celery=create_celery(app, settings),
     )
     app.extensions["celery"].conf.beat_schedule = BEAT_SCHEDULE
+    app.cli.add_command(rotate_keys)
+    register_request_log(app)
     db.init_app(app)
     limiter.init_app(app)
     Mail(app)
     create_socketio(app)
+    configure_transport(app, settings)
     register_error_handlers(app)
     app.before_request(enforce_access_rule)
     app.before_request(prepare_multipart_request)

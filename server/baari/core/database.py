@@ -49,6 +49,19 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def build_engine_options(pool_size: int) -> dict[str, Any]:
+    return {
+        "hide_parameters": True,
+        "pool_size": pool_size,
+        "max_overflow": 0,
+        "pool_timeout": 10,
+        # Replaces the connections that a restart of PostgreSQL has closed.
+        "pool_pre_ping": True,
+        # JIT compilation takes longer than any of these queries.
+        "connect_args": {"connect_timeout": 5, "options": "-c statement_timeout=60s -c jit=off"},
+    }
+
+
 def fetch_one(statement: Select[T]) -> T:
     """Return the entity that `statement` selects, or raise NotFoundError."""
     entity = db.session.scalar(statement)

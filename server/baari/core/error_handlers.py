@@ -57,7 +57,7 @@ def render_integrity_error(error: IntegrityError) -> Response:
 
 
 def render_database_outage(error: Exception) -> Response:
-    current_app.logger.error("database is unavailable: %s", error)
+    current_app.logger.error("database is unavailable", exc_info=error)
     return render_api_error(errors.DatabaseUnavailableError("database is unavailable"))
 
 

@@ -33,6 +33,11 @@ class ForbiddenError(ApiError):
     code = "forbidden"
 
 
+class HttpsRequiredError(ApiError):
+    status = HTTPStatus.FORBIDDEN
+    code = "https_required"
+
+
 class NotFoundError(ApiError):
     status = HTTPStatus.NOT_FOUND
     code = "not_found"

@@ -12,5 +12,14 @@ blueprint = APIBlueprint("health", __name__)
 @allow_public
 @blueprint.output({}, status_code=204)
 def check_health() -> str:
+    """Readiness: 503 while PostgreSQL is unreachable. The desk works without Redis."""
     db.session.execute(select(1))
+    return NO_CONTENT
+
+
+@blueprint.get("/health/live")
+@allow_public
+@blueprint.output({}, status_code=204)
+def check_liveness() -> str:
+    """Liveness: the process answers, whatever the state of its dependencies."""
     return NO_CONTENT

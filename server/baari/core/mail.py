@@ -3,6 +3,8 @@ from typing import Protocol, cast
 from flask import current_app
 from flask_mail import Message
 
+from baari.core.smtp import VerifiedConnection
+
 
 class Mailer(Protocol):
     def send_email(self, recipient: str, subject: str, body: str) -> None:
@@ -11,7 +13,8 @@ class Mailer(Protocol):
 
 class SmtpMailer:
     def send_email(self, recipient: str, subject: str, body: str) -> None:
-        current_app.extensions["mail"].send(Message(subject, [recipient], body))
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(Message(subject, [recipient], body))
 
 
 def get_mailer() -> Mailer:

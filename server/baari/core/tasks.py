@@ -20,7 +20,7 @@ class RetryOptions(TypedDict):
     time_limit: int
 
 
-# Flask-Mail sets no socket timeout, so the time limits bound an unresponsive SMTP server.
+# The time limits bound an SMTP server that answers too slowly.
 EMAIL_TASK_OPTIONS: RetryOptions = {
     "autoretry_for": (SMTPException, OSError, SoftTimeLimitExceeded),
     "retry_backoff": 5,

@@ -4,10 +4,11 @@ from uuid import UUID
 
 from flask import Flask
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room
+from sqlalchemy.exc import SQLAlchemyError
 
 from baari.auth.models import SessionScope
 from baari.auth.sessions import authenticate_token
-from baari.core.errors import UnauthenticatedError
+from baari.core.errors import DatabaseUnavailableError, UnauthenticatedError
 
 NAMESPACE = "/"
 FEED_SCOPES = (SessionScope.FULL, SessionScope.WAITING_ROOM)
@@ -28,6 +29,9 @@ def accept_connection(auth: object = None) -> None:
         actor = authenticate_token(str(access_token))
     except UnauthenticatedError as error:
         raise ConnectionRefusedError(error.code) from None
+    except SQLAlchemyError:
+        # An unhandled exception would leave the client waiting for an answer.
+        raise ConnectionRefusedError(DatabaseUnavailableError.code) from None
     if actor.scope not in FEED_SCOPES:
         raise ConnectionRefusedError(UnauthenticatedError.code)
     join_room(format_session_room(actor.session_id))

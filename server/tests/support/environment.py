@@ -35,6 +35,7 @@ SETTINGS = {
     "platform_service_key": PLATFORM_SERVICE_KEY,
     "encryption_keys": {1: b64encode(b"e" * 32).decode()},
     "active_encryption_key_id": 1,
+    "is_https_required": False,
     "mail_sender": "baari@example.com",
 }
 
@@ -65,6 +66,14 @@ def drop_database():
 @cache
 def get_app():
     return create_app(Settings(**SETTINGS), RecordingMailer(), MediaStorage(str(MEDIA_DIRECTORY)))
+
+
+def create_app_with(**setting_overrides):
+    """A second application, for a test that needs other settings."""
+    settings = Settings(**SETTINGS | setting_overrides)
+    app = create_app(settings, RecordingMailer(), MediaStorage(settings.media_url))
+    get_app().extensions["celery"].set_current()  # Shared tasks run on the current instance.
+    return app
 
 
 def execute_sql(statement, parameters=None):
