@@ -13,6 +13,7 @@ from baari.core.database import build_engine_options, build_engine_url, db
 from baari.core.error_handlers import register_error_handlers
 from baari.core.health import blueprint as health
 from baari.core.images import prepare_multipart_request
+from baari.core.json_provider import JsonProvider
 from baari.core.mail import Mailer
 from baari.core.media import MediaStorage
 from baari.core.rate_limits import limiter
@@ -54,6 +55,8 @@ BLUEPRINTS = (
 
 
 class Application(APIFlask):
+    json_provider_class = JsonProvider
+
     def __init__(self) -> None:
         super().__init__("baari", title="Baari API", spec_path=None, docs_path=None)
         for blueprint in BLUEPRINTS:

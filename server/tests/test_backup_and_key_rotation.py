@@ -9,7 +9,7 @@ from uuid import uuid4
 
 import psycopg
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from baari.core.database import db
 from baari.core.media import get_media_storage
@@ -88,7 +88,7 @@ def read_name_and_image(appointment, report, headers):
         client = app.test_client()
         record = client.post(f"/patients/{appointment.patient_id}/open", headers=headers).json
         image = client.get(f"/reports/{report.id}/image", headers=headers).data
-        return record["patient"]["name"], image
+        return record["name"], image
 
     return read
 

@@ -3,6 +3,7 @@
 import os
 import tempfile
 from base64 import b64encode
+from contextlib import contextmanager
 from functools import cache
 from pathlib import Path
 from uuid import uuid4
@@ -46,6 +47,18 @@ class RecordingMailer:
 
     def send_email(self, recipient, subject, body):
         self.emails.append({"recipient": recipient, "subject": subject, "body": body})
+
+
+@contextmanager
+def create_temporary_database():
+    """Yield the URL of an empty database."""
+    name = f"baari_test_{uuid4().hex[:12]}"
+    with psycopg.connect(MAINTENANCE_URL, autocommit=True) as connection:
+        connection.execute(f"CREATE DATABASE {name}")
+        try:
+            yield BASE_URL.set(database=name).render_as_string(hide_password=False)
+        finally:
+            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
 
 
 def build_alembic_config():

@@ -20,6 +20,11 @@ def wait_until(predicate, timeout_seconds=20):
         time.sleep(0.02)
 
 
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
 def build_process_environment(**overrides):
     return os.environ | {
         name.upper(): value if isinstance(value, str) else json.dumps(value)
