@@ -120,6 +120,14 @@ def encode_input(argument, fields):
     return {"query_string": urlencode(fields, errors="surrogatepass")}
 
 
+def create_scoped_client(member, scope):
+    if scope != "waiting_room":
+        return create_member_client(member, scope)
+    client = create_member_client(member)
+    client.post("/waiting-room/open", json={"exitPin": EXAMPLES_BY_NAME["exitPin"]})
+    return client
+
+
 class RequestSender:
     def __init__(self, name):
         self.name = name
@@ -129,7 +137,7 @@ class RequestSender:
     def create_rows(self):
         case, clinic = CASES[self.name], create_clinic()
         scope = "full" if case.roles or not case.limited_scopes else case.limited_scopes[0]
-        self.client = create_member_client(create_member(clinic), scope)
+        self.client = create_scoped_client(create_member(clinic), scope)
         path = re.sub(r"<[^>]+>", str(uuid4()), RULES[self.name].rule)
         self.request = case.build_request(clinic) if case.build_request else {"path": path}
         self.fields = build_example(self.schema) | self.request.pop(self.argument, {})

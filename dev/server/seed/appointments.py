@@ -19,7 +19,8 @@ from baari.core.database import db
 from baari.doctors.models import Doctor
 from baari.patients.models import Patient
 from baari.slots.models import Slot, SlotState
-from dev.server.seed.clinic import CLINIC_ID, SHAIKH_ID, list_active_doctors
+from dev.server.seed.clinic import CLINIC_ID, MENON_ID, SHAIKH_ID, list_active_doctors
+from dev.server.seed.sampling import draw_boolean
 
 OCCUPANCY = 0.7
 NO_SHOW_RATE = 0.06
@@ -39,32 +40,39 @@ class Entry:
     def status(self) -> Status | None:
         return self.appointment.status if self.appointment else None
 
+    @property
+    def key(self) -> str:
+        return f"{self.slot.doctor_id}:{self.slot.starts_at.timestamp()}"
+
     def create_random(self, purpose: str) -> Random:
-        return Random(f"{purpose}:{self.slot.doctor_id}:{self.slot.starts_at.timestamp()}")
+        return Random(f"{purpose}:{self.key}")
 
     def draw_minutes(self, purpose: str, minimum: int, maximum: int) -> timedelta:
         return timedelta(minutes=self.create_random(purpose).uniform(minimum, maximum))
 
     def draw_boolean(self, purpose: str, probability: float) -> bool:
-        return self.create_random(purpose).random() < probability
+        return draw_boolean(purpose, self.key, probability)
 
 
 class DoctorDay:
     def __init__(self, entries: list[Entry], patient_ids: list[UUID]) -> None:
+        """Today's queue is filled from the start of `patient_ids`, other slots at random."""
         self.entries = entries
         booked_ids = {entry.appointment.patient_id for entry in entries if entry.appointment}
         self.patient_ids = [id_ for id_ in patient_ids if id_ not in booked_ids]
 
-    def ensure_appointment(self, entry: Entry) -> Appointment:
+    def ensure_appointment(self, entry: Entry, patient_index: int | None = None) -> Appointment:
         if entry.appointment is None:
-            index = entry.create_random("patient").randrange(len(self.patient_ids))
+            if patient_index is None:
+                patient_index = entry.create_random("patient").randrange(len(self.patient_ids))
             is_from_app = entry.draw_boolean("source", 0.55)
             entry.appointment = Appointment(
                 slot_id=entry.slot.id,
-                patient_id=self.patient_ids.pop(index),
+                patient_id=self.patient_ids.pop(patient_index),
                 source=AppointmentSource.APP if is_from_app else AppointmentSource.WALKIN,
                 status=Status.BOOKED,
-                created_at=min(entry.slot.starts_at, get_now()) - timedelta(hours=3),
+                created_at=min(entry.slot.starts_at, get_now())
+                - entry.draw_minutes("lead", 40, 600),
             )
             db.session.add(entry.appointment)
         return entry.appointment
@@ -98,7 +106,7 @@ class DoctorDay:
                 self.finish_visit(entry)
 
     def check_in_patient(self, entry: Entry, queue_index: int) -> None:
-        appointment = self.ensure_appointment(entry)
+        appointment = self.ensure_appointment(entry, patient_index=0)
         if appointment.status is Status.BOOKED:
             wait = entry.draw_minutes("wait", 1, 9) + timedelta(minutes=12 * (2 - queue_index))
             appointment.status = Status.CHECKED_IN
@@ -136,14 +144,16 @@ class DoctorDay:
 
 
 def list_patient_ids(doctor: Doctor) -> list[UUID]:
+    """Children see the paediatrician; the other two doctors share the adults."""
     is_child = Patient.birth_year > get_today().year - ADULT_AGE
-    return list(
+    patient_ids = list(
         db.session.scalars(
             select(Patient.id)
             .where(Patient.clinic_id == CLINIC_ID, is_child == (doctor.id == SHAIKH_ID))
             .order_by(Patient.created_at)
         )
     )
+    return patient_ids[::-1] if doctor.id == MENON_ID else patient_ids
 
 
 def load_entries_by_date(doctor: Doctor) -> dict[date, list[Entry]]:

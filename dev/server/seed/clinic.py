@@ -8,8 +8,11 @@ from sqlalchemy import select
 from baari.auth.models import Role, StaffMember, User
 from baari.auth.passwords import hash_password
 from baari.clinics.models import Clinic, ClinicStatus
+from baari.core.clock import get_now
 from baari.core.database import db
 from baari.doctors.models import Department, Doctor
+from baari.staff.invitations import INVITATION_LIFETIME
+from baari.staff.models import Invitation
 from dev.server.logins import LOGIN_FILE
 
 CLINIC_ID = UUID("5a1a0d21-0000-4000-8000-000000000001")
@@ -39,6 +42,17 @@ def create_staff() -> None:
                 role=login.role,
             )
         )
+
+
+def create_invitation() -> None:
+    db.session.add(
+        Invitation(
+            clinic_id=CLINIC_ID,
+            email="suresh.menon@sahyadri.example.com",
+            role=Role.DOCTOR,
+            expires_at=get_now() + INVITATION_LIFETIME,
+        )
+    )
 
 
 def create_doctors() -> None:
@@ -97,6 +111,7 @@ def create_clinic() -> None:
     )
     db.session.flush()
     create_staff()
+    create_invitation()
     create_doctors()
 
 

@@ -13,14 +13,15 @@ FAMILY_COUNT = 260
 
 # Name, phone, age, sex.
 NAMED_PATIENTS = (
-    ("Meera Joshi", "9822012345", 34, Sex.FEMALE),
-    ("Aarav Joshi", "9822012345", 6, Sex.MALE),
     ("Asha Kulkarni", "9822054321", 52, Sex.FEMALE),
     ("Imran Qureshi", "9890011223", 9, Sex.MALE),
     ("Lakshmi Narayanan", "9850044556", 61, Sex.FEMALE),
+    ("Kabir Sethi", "9860022334", 4, Sex.MALE),
     ("Farida Irani", "9823077889", 68, Sex.FEMALE),
     ("Tenzin Dolma", "9765033445", 11, Sex.FEMALE),
     ("प्रिया शिंदे", "9922066778", 29, Sex.FEMALE),
+    ("Meera Joshi", "9822012345", 34, Sex.FEMALE),
+    ("Aarav Joshi", "9822012345", 6, Sex.MALE),
 )
 
 # Surnames, female given names and male given names that occur together.
