@@ -452,6 +452,9 @@ const injectedRtkApi = api.injectEndpoints({
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    checkLiveness: build.query<CheckLivenessApiResponse, CheckLivenessApiArg>({
+      query: () => ({ url: `/health/live` }),
+    }),
     getCurrentMember: build.query<
       GetCurrentMemberApiResponse,
       GetCurrentMemberApiArg
@@ -1053,6 +1056,8 @@ export type ListUpcomingAppointmentsApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type CheckLivenessApiResponse = unknown;
+export type CheckLivenessApiArg = void;
 export type GetCurrentMemberApiResponse =
   /** status 200 Successful response */ CurrentMember;
 export type GetCurrentMemberApiArg = void;
@@ -1295,6 +1300,7 @@ export type ErrorResponse = {
     | "doctor_inactive"
     | "email_taken"
     | "forbidden"
+    | "https_required"
     | "id_conflict"
     | "incorrect_password"
     | "internal_error"
@@ -1944,6 +1950,8 @@ export const {
   useLazyListUpcomingAppointmentsQuery,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
+  useCheckLivenessQuery,
+  useLazyCheckLivenessQuery,
   useGetCurrentMemberQuery,
   useLazyGetCurrentMemberQuery,
   useUpdateCurrentMemberMutation,
