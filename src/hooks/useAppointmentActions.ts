@@ -6,10 +6,14 @@ import { useHasPermission } from '../contexts/CurrentMemberContext';
 import { useToast } from '../contexts/ToastContext';
 import { api, type AppointmentView, isApiError } from '../services/api';
 import { updateCachedAppointment } from '../services/api/cache/queue';
-import { getErrorMessage } from '../shared/i18n/errorMessages';
+import { formatWaitEstimate } from '../shared/i18n/formatWaitEstimate';
 import { useAppDispatch } from '../shared/redux/hooks';
+import { joinDetails } from '../shared/utils/text';
+import { useAppointmentFailure } from './useAppointmentFailure';
+import { useCancelAppointment } from './useCancelAppointment';
 
-export type StatusAction = 'checkIn' | 'start' | 'end' | 'noShow' | 'undo';
+export type StatusAction =
+  'checkIn' | 'start' | 'end' | 'noShow' | 'undo' | 'moveToEnd' | 'cancel';
 
 /** Returns a function that runs a status change, with its prompts and messages. */
 export function useAppointmentActions() {
@@ -18,15 +22,44 @@ export function useAppointmentActions() {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
+  const showFailure = useAppointmentFailure();
+  const cancelAppointment = useCancelAppointment();
   const canCreateRecalls = useHasPermission('create_recalls');
 
   async function sendChange(
     endpointName:
-      'checkInPatient' | 'endConsultation' | 'markNoShow' | 'undoFinalStatus',
+      | 'checkInPatient'
+      | 'endConsultation'
+      | 'markNoShow'
+      | 'undoFinalStatus'
+      | 'moveToQueueEnd',
     { id }: AppointmentView,
   ) {
     const request = api.endpoints[endpointName].initiate({ appointmentId: id });
     dispatch(updateCachedAppointment(await dispatch(request).unwrap()));
+  }
+
+  async function checkInPatient(appointment: AppointmentView) {
+    await sendChange('checkInPatient', appointment);
+    const { data: estimate } = await dispatch(
+      api.endpoints.getWaitEstimate.initiate(
+        { appointmentId: appointment.id },
+        { subscribe: false, forceRefetch: true },
+      ),
+    );
+    showToast({
+      message: joinDetails(
+        t('appointments.checkedIn', { token: appointment.token }),
+        estimate && formatWaitEstimate(estimate),
+      ),
+    });
+  }
+
+  async function moveToQueueEnd(appointment: AppointmentView) {
+    await sendChange('moveToQueueEnd', appointment);
+    showToast({
+      message: t('appointments.movedToEnd', { name: appointment.patientName }),
+    });
   }
 
   async function startConsultation(
@@ -90,31 +123,17 @@ export function useAppointmentActions() {
     }
   }
 
-  function showFailure(error: unknown) {
-    if (isApiError(error, 'invalid_transition') && error.currentAppointment) {
-      const { patientName, status } = error.currentAppointment;
-      dispatch(updateCachedAppointment(error.currentAppointment));
-      showToast({
-        kind: 'info',
-        message: t('appointments.changedElsewhere', {
-          name: patientName,
-          status: t(`appointments.status.${status}`),
-        }),
-      });
-    } else {
-      showToast({ kind: 'error', message: getErrorMessage(error) });
-    }
-  }
-
   const handlers: Record<
     StatusAction,
-    (appointment: AppointmentView) => Promise<void>
+    (appointment: AppointmentView) => Promise<unknown>
   > = {
-    checkIn: appointment => sendChange('checkInPatient', appointment),
+    checkIn: checkInPatient,
     start: startConsultation,
     end: endConsultation,
     noShow: markNoShow,
     undo: appointment => sendChange('undoFinalStatus', appointment),
+    moveToEnd: moveToQueueEnd,
+    cancel: cancelAppointment,
   };
 
   return function runAction(

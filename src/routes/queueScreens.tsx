@@ -1,5 +1,6 @@
 import { BookingConfirmationScreen } from '../screens/Today/Booking/BookingConfirmationScreen';
 import { BookingScreen } from '../screens/Today/Booking/BookingScreen';
+import { RescheduleScreen } from '../screens/Today/Booking/RescheduleScreen';
 import { Stack, taskScreenOptions } from './Stack';
 
 export const queueScreens = (
@@ -9,5 +10,6 @@ export const queueScreens = (
       name="BookingConfirmation"
       component={BookingConfirmationScreen}
     />
+    <Stack.Screen name="Reschedule" component={RescheduleScreen} />
   </Stack.Group>
 );

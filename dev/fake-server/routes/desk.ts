@@ -19,6 +19,8 @@ const CHANGES: Record<string, () => Partial<AppointmentView>> = {
     undoAllowedUntil: buildInstant(24 * 60),
   }),
   undo: () => ({ status: 'checked_in', undoAllowedUntil: null }),
+  cancel: () => ({ status: 'cancelled' }),
+  'move-to-end': () => ({}),
 };
 
 export function createDeskRouter(state: FakeState): Router {

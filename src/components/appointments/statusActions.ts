@@ -25,6 +25,8 @@ export const ACTION_PERMISSIONS: Record<StatusAction, Permission> = {
   end: 'run_consultations',
   noShow: 'run_consultations',
   undo: 'undo_appointments',
+  moveToEnd: 'run_consultations',
+  cancel: 'book_appointments',
 };
 
 /** Why the server would refuse `action` at `nowMs`, or null if it would not. */

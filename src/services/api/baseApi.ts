@@ -47,6 +47,7 @@ const TAG_TYPES = [
   'Patients',
   'Slots',
   'Staff',
+  'WaitingQueue',
 ] as const;
 
 interface RehydrateAction extends Action {
@@ -58,6 +59,8 @@ export const baseApi = createApi({
   tagTypes: TAG_TYPES,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
+  // By default, one slow request would hold back every live update.
+  invalidationBehavior: 'immediately',
   extractRehydrationInfo: (action: RehydrateAction) =>
     action.type === REHYDRATE ? action.payload?.api : undefined,
   endpoints: () => ({}),

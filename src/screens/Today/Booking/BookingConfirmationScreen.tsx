@@ -7,6 +7,7 @@ import { Card } from '../../../components/common/Card';
 import { DetailRow } from '../../../components/common/DetailRow';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
+import { useWaitEstimate } from '../../../hooks/useWaitEstimate';
 import type { ScreenProps } from '../../../shared/navigation';
 import { formatDateTime } from '../../../shared/utils/dates';
 import { spacing } from '../../../styles/theme';
@@ -18,6 +19,7 @@ export function BookingConfirmationScreen({
   const { t } = useTranslation();
   const { appointment } = route.params;
   const isCheckedIn = appointment.status === 'checked_in';
+  const waitEstimate = useWaitEstimate(appointment);
 
   return (
     <ScrollScreen
@@ -72,6 +74,12 @@ export function BookingConfirmationScreen({
           label={t('appointments.sheet.slot')}
           value={formatDateTime(appointment.startsAt)}
         />
+        {waitEstimate && (
+          <DetailRow
+            label={t('appointments.wait.label')}
+            value={waitEstimate}
+          />
+        )}
       </Card>
     </ScrollScreen>
   );

@@ -7,23 +7,18 @@ import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { Button } from '../../../components/common/Button';
 import { RowCard } from '../../../components/common/Card';
-import { DateSwitcher } from '../../../components/common/DateSwitcher';
-import { EmptyState } from '../../../components/common/EmptyState';
 import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
-import { QueryView } from '../../../components/common/QueryView';
 import { Screen } from '../../../components/common/Screen';
-import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
 import { Section } from '../../../components/common/Section';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { useCurrentMember } from '../../../contexts/CurrentMemberContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useToday } from '../../../hooks/useServerClock';
 import {
   type BookingRequest,
   useCreateAppointmentMutation,
-  useListDoctorsQuery,
 } from '../../../services/api';
 import { getErrorMessage } from '../../../shared/i18n/errorMessages';
 import type { ScreenProps } from '../../../shared/navigation';
@@ -32,25 +27,31 @@ import { calculateGstPaise, formatPaise } from '../../../shared/utils/money';
 import { joinDetails } from '../../../shared/utils/text';
 import { layout } from '../../../styles/layout';
 import { DoctorPicker } from './components/DoctorPicker';
+import { NoDoctorsState } from './components/NoDoctorsState';
 import { PatientPicker } from './components/PatientPicker';
+import { SlotLossNotice } from './components/SlotLossNotice';
 import { SlotPicker } from './components/SlotPicker';
+import { SlotSelectionHeader } from './components/SlotSelectionHeader';
 import { usePatientSelection } from './usePatientSelection';
 import { useSlotSelection } from './useSlotSelection';
 
+type Arrival = 'now' | 'later';
+
 export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
   const { t } = useTranslation();
-  const today = useToday();
   const { clinic } = useCurrentMember();
-  const doctorsQuery = useListDoctorsQuery();
   const slotSelection = useSlotSelection(route.params);
   const patientSelection = usePatientSelection();
-  const [createAppointment, { isLoading }] = useCreateAppointmentMutation();
+  const [createAppointment, { isLoading, isSuccess }] =
+    useCreateAppointmentMutation();
   // One id for every attempt, so that a retry after a lost response books once.
   const [appointmentId] = useState(() => generateUuid());
+  const [arrival, setArrival] = useState<Arrival>('now');
 
   const { doctor, slot, isToday } = slotSelection;
   const { form, isNewPatient, hasValidPhone } = patientSelection;
   const patient = route.params.patient ?? patientSelection.patient;
+  const shouldCheckIn = isToday && arrival === 'now';
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
   async function bookSlot(
@@ -59,16 +60,20 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
     if (slot === undefined) {
       return;
     }
-    const appointment = await createAppointment({
-      bookingRequest: {
-        id: appointmentId,
-        slotId: slot.id,
-        shouldCheckIn: isToday,
-        ...patientFields,
-      },
-    }).unwrap();
-    markSaved();
-    navigation.replace('BookingConfirmation', { appointment });
+    try {
+      const appointment = await createAppointment({
+        bookingRequest: {
+          id: appointmentId,
+          slotId: slot.id,
+          shouldCheckIn,
+          ...patientFields,
+        },
+      }).unwrap();
+      markSaved();
+      navigation.replace('BookingConfirmation', { appointment });
+    } catch (error) {
+      slotSelection.recordRefusal(slot, error);
+    }
   }
 
   const { submitForm, errorMessage } = useFormSubmit(form, newPatient =>
@@ -89,30 +94,18 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
   }
 
   const header = (
-    <ScreenHeader
-      exit="close"
-      title={t(isToday ? 'booking.walkInTitle' : 'booking.bookAheadTitle')}
-    >
-      <DateSwitcher
-        date={slotSelection.date}
-        minimumDate={today}
-        onChange={slotSelection.pickDate}
-      />
-    </ScreenHeader>
+    <SlotSelectionHeader
+      title={t(
+        shouldCheckIn ? 'booking.walkInTitle' : 'booking.bookAheadTitle',
+      )}
+      selection={slotSelection}
+    />
   );
 
   if (doctor === undefined) {
     return (
       <Screen header={header}>
-        <QueryView query={doctorsQuery}>
-          {() => (
-            <EmptyState
-              illustration="people"
-              title={t('booking.noDoctors.title')}
-              message={t('booking.noDoctors.message')}
-            />
-          )}
-        </QueryView>
+        <NoDoctorsState />
       </Screen>
     );
   }
@@ -126,6 +119,9 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
       header={header}
       footer={
         <>
+          {!isLoading && !isSuccess && (
+            <SlotLossNotice selection={slotSelection} />
+          )}
           <Notice message={errorMessage} />
           <View style={layout.row}>
             <AppText
@@ -142,7 +138,7 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
             <AppText variant="title">{formatPaise(totalPaise)}</AppText>
           </View>
           <Button
-            label={t(isToday ? 'booking.bookAndCheckIn' : 'booking.book')}
+            label={t(shouldCheckIn ? 'booking.bookAndCheckIn' : 'booking.book')}
             isBusy={isLoading}
             isDisabled={slot === undefined}
             onPress={submitBooking}
@@ -163,6 +159,19 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
         </Section>
       ) : (
         <PatientPicker selection={patientSelection} />
+      )}
+      {isToday && (
+        <Section title={t('booking.arrival.title')}>
+          <SegmentedControl<Arrival>
+            label={t('booking.arrival.title')}
+            value={arrival}
+            onChange={setArrival}
+            options={[
+              { value: 'now', label: t('booking.arrival.now') },
+              { value: 'later', label: t('booking.arrival.later') },
+            ]}
+          />
+        </Section>
       )}
     </ScrollScreen>
   );

@@ -1,3 +1,4 @@
+import { isApiError } from '../apiError';
 import { type AppointmentView, generatedApi } from '../generated/endpoints';
 import { OFFLINE_RETENTION_SECONDS } from './retention';
 
@@ -7,6 +8,7 @@ export function getDayTags(serviceDate: string) {
     { type: 'Appointments' as const, id: serviceDate },
     { type: 'Slots' as const, id: serviceDate },
     'Billing' as const,
+    'WaitingQueue' as const,
   ];
 }
 
@@ -23,12 +25,28 @@ export function updateCachedAppointment(appointment: AppointmentView) {
   );
 }
 
-// A refusal invalidates every day, since it means that the cache was stale.
+/** The tags that a change on an unknown day invalidates. */
+export const ALL_DAY_TAGS = [
+  'Appointments',
+  'Slots',
+  'Billing',
+  'WaitingQueue',
+] as const;
+
+/**
+ * A refusal means that the cache was stale. Without an answer nothing is invalidated,
+ * since that would drop the days that are cached for offline use.
+ */
+function getRefusalTags(error: unknown) {
+  return isApiError(error, 'offline', 'unreachable') ? [] : ALL_DAY_TAGS;
+}
+
 const appointmentMutation = {
-  invalidatesTags: (appointment?: AppointmentView) =>
-    appointment
-      ? getDayTags(appointment.serviceDate)
-      : (['Appointments', 'Slots'] as const),
+  invalidatesTags: (
+    appointment: AppointmentView | undefined,
+    error: unknown,
+  ) =>
+    appointment ? getDayTags(appointment.serviceDate) : getRefusalTags(error),
 };
 
 generatedApi.enhanceEndpoints({
@@ -44,9 +62,12 @@ generatedApi.enhanceEndpoints({
         { type: 'Appointments', id: result?.serviceDate },
       ],
     },
+    getWaitEstimate: { providesTags: ['WaitingQueue'] },
+    getWaitingRoom: { providesTags: ['WaitingQueue'] },
+    createExtraSlot: { invalidatesTags: ['Slots'] },
     createAppointment: {
-      invalidatesTags: result => [
-        ...appointmentMutation.invalidatesTags(result),
+      invalidatesTags: (result, error) => [
+        ...appointmentMutation.invalidatesTags(result, error),
         'Patients',
       ],
     },
@@ -55,5 +76,12 @@ generatedApi.enhanceEndpoints({
     endConsultation: appointmentMutation,
     markNoShow: appointmentMutation,
     undoFinalStatus: appointmentMutation,
+    moveToQueueEnd: appointmentMutation,
+    cancelAppointment: appointmentMutation,
+    // The result does not name the day that the appointment left.
+    rescheduleAppointment: {
+      invalidatesTags: (result, error) =>
+        result ? ALL_DAY_TAGS : getRefusalTags(error),
+    },
   },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/common/AppText';
-import { Notice } from '../../../../components/common/Notice';
 import { QueryView } from '../../../../components/common/QueryView';
 import { Section } from '../../../../components/common/Section';
 import { Skeleton } from '../../../../components/common/Skeleton';
@@ -11,6 +10,7 @@ import { Touchable } from '../../../../components/common/Touchable';
 import { formatDate, formatTime } from '../../../../shared/utils/dates';
 import { colors, radii, sizes, spacing } from '../../../../styles/theme';
 import type { SlotSelection } from '../useSlotSelection';
+import { ExtraSlotOffer } from './ExtraSlotOffer';
 
 const COLLAPSED_CELL_COUNT = 6;
 
@@ -39,10 +39,15 @@ function Cell({ label, isSelected, onPress }: CellProps) {
 
 export function SlotPicker({ selection }: { selection: SlotSelection }) {
   const { t } = useTranslation();
-  const { date, isToday, openSlots, slotsQuery } = selection;
+  const { date, isToday, doctor, openSlots, slotsQuery } = selection;
   const [isExpanded, setIsExpanded] = useState(false);
+  const selectedIndex = openSlots.findIndex(
+    ({ id }) => id === selection.slot?.id,
+  );
   const visibleSlots =
-    isExpanded || openSlots.length <= COLLAPSED_CELL_COUNT
+    isExpanded ||
+    selectedIndex >= COLLAPSED_CELL_COUNT - 1 ||
+    openSlots.length <= COLLAPSED_CELL_COUNT
       ? openSlots
       : openSlots.slice(0, COLLAPSED_CELL_COUNT - 1);
   const hiddenCount = openSlots.length - visibleSlots.length;
@@ -57,8 +62,13 @@ export function SlotPicker({ selection }: { selection: SlotSelection }) {
     >
       <QueryView query={slotsQuery} skeleton={<Skeleton height={96} />}>
         {() =>
-          openSlots.length === 0 ? (
-            <Notice tone="warning" message={t('booking.noSlots')} />
+          doctor && openSlots.length === 0 ? (
+            <ExtraSlotOffer
+              key={`${doctor.id} ${date}`}
+              doctorId={doctor.id}
+              date={date}
+              onCreated={selection.pickSlot}
+            />
           ) : (
             <View role="radiogroup" style={styles.grid}>
               {visibleSlots.map(slot => (
