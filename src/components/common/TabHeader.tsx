@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentMember } from '../../contexts/CurrentMemberContext';
+import { useNeedsRecoveryCodes } from '../../hooks/useNeedsRecoveryCodes';
 import { layout } from '../../styles/layout';
-import { sizes } from '../../styles/theme';
+import { colors, radii, sizes } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { HeaderBand } from './HeaderBand';
@@ -27,6 +28,7 @@ export function TabHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const member = useCurrentMember();
+  const needsRecoveryCodes = useNeedsRecoveryCodes();
   return (
     <HeaderBand>
       <View style={layout.row}>
@@ -50,12 +52,30 @@ export function TabHeader({
         {actions}
         <Touchable
           aria-label={t('common.settings')}
+          accessibilityHint={
+            needsRecoveryCodes ? t('account.recoveryCodes.reminder') : undefined
+          }
           onPress={() => navigation.navigate('Settings')}
         >
           <Avatar name={member.name} tone="onBand" size={sizes.touchTarget} />
+          {needsRecoveryCodes && <View style={styles.badge} />}
         </Touchable>
       </View>
       {children}
     </HeaderBand>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 14,
+    height: 14,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.accent,
+  },
+});

@@ -40,3 +40,15 @@ export function buildNextKeyProps(focusNextField: () => void): Preset {
     onSubmitEditing: focusNextField,
   };
 }
+
+export const ownNameInput = {
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+} satisfies Preset;
+
+export const singleUseCodeInput = {
+  placeholder: 'XXXX-XXXX-XXXX-XXXX',
+  autoComplete: 'off',
+  autoCapitalize: 'characters',
+  isClearable: true,
+} satisfies Preset;

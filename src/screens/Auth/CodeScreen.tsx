@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/common/Button';
+import type { ScreenProps } from '../../shared/navigation';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { signOut } from '../../shared/redux/sessionThunks';
 import { AuthLayout } from './components/AuthLayout';
 import { CodeForm } from './components/CodeForm';
 
-export function CodeScreen() {
+export function CodeScreen({ navigation }: ScreenProps<'Code'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
@@ -16,6 +18,12 @@ export function CodeScreen() {
       onBack={() => dispatch(signOut())}
     >
       <CodeForm submitLabel={t('auth.code.submit')} autoFocus />
+      <Button
+        label={t('account.recovery.link')}
+        variant="text"
+        isCompact
+        onPress={() => navigation.navigate('RecoveryCode')}
+      />
     </AuthLayout>
   );
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/common/Button';
@@ -15,9 +16,13 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSignInMutation } from '../../services/api';
 import type { ScreenProps } from '../../shared/navigation';
 import { useAppDispatch, useAppSelector } from '../../shared/redux/hooks';
-import { selectWasSessionRevoked } from '../../shared/redux/sessionSlice';
+import {
+  selectWasAccountDeleted,
+  selectWasSessionRevoked,
+} from '../../shared/redux/sessionSlice';
 import { startPasswordSession } from '../../shared/redux/sessionThunks';
 import { emailField, passwordField } from '../../shared/validation/fields';
+import { spacing } from '../../styles/theme';
 import { AuthLayout } from './components/AuthLayout';
 
 const schema = z.object({ email: emailField, password: passwordField });
@@ -26,6 +31,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const wasRevoked = useAppSelector(selectWasSessionRevoked);
+  const wasAccountDeleted = useAppSelector(selectWasAccountDeleted);
   const [signIn] = useSignInMutation();
   const form = useForm({
     resolver: zodResolver(schema),
@@ -44,6 +50,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       title={t('auth.signIn.title')}
       subtitle={t('auth.signIn.subtitle')}
     >
+      {wasAccountDeleted && (
+        <Notice tone="success" message={t('account.deletion.deleted')} />
+      )}
       {wasRevoked && (
         <Notice tone="info" message={t('errors.unauthenticated')} />
       )}
@@ -62,6 +71,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
+      <Button
+        label={t('account.forgotPassword.link')}
+        variant="text"
+        isCompact
+        onPress={() =>
+          navigation.navigate('ForgotPassword', {
+            email: form.getValues('email'),
+          })
+        }
+        style={styles.forgotPassword}
+      />
       <Notice message={errorMessage} />
       <Button
         label={t('auth.signIn.submit')}
@@ -73,6 +93,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         variant="secondary"
         onPress={() => navigation.navigate('SignUp')}
       />
+      <Button
+        label={t('account.join.link')}
+        variant="secondary"
+        onPress={() => navigation.navigate('InvitationCode')}
+      />
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotPassword: {
+    alignSelf: 'flex-end',
+    marginVertical: -spacing.md,
+    paddingHorizontal: 0,
+  },
+});

@@ -13,6 +13,7 @@ interface SessionState {
   accessToken: string | null;
   /** The server ended the last session; the user did not sign out. */
   wasRevoked: boolean;
+  wasAccountDeleted?: boolean;
 }
 
 const initialState: SessionState = {
@@ -34,17 +35,23 @@ export const sessionSlice = createSlice({
       accessToken: null,
       wasRevoked: action.payload.wasRevoked,
     }),
+    accountDeleted(state) {
+      state.wasAccountDeleted = true;
+    },
   },
   selectors: {
+    selectWasAccountDeleted: state => state.wasAccountDeleted,
     selectSessionStage: state => state.stage,
     selectAccessToken: state => state.accessToken,
     selectWasSessionRevoked: state => state.wasRevoked,
   },
 });
 
-export const { sessionStarted, sessionEnded } = sessionSlice.actions;
+export const { accountDeleted, sessionStarted, sessionEnded } =
+  sessionSlice.actions;
 export const {
   selectSessionStage,
   selectAccessToken,
+  selectWasAccountDeleted,
   selectWasSessionRevoked,
 } = sessionSlice.selectors;

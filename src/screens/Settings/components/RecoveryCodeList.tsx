@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { Notice } from '../../../components/common/Notice';
+import { ScrollScreen } from '../../../components/common/ScrollScreen';
+import { useCurrentMember } from '../../../contexts/CurrentMemberContext';
+import { useDeviceServices } from '../../../contexts/DeviceServicesContext';
+import { useToast } from '../../../contexts/ToastContext';
+import { layout } from '../../../styles/layout';
+import { spacing } from '../../../styles/theme';
+import { buildRecoveryCodesHtml } from '../recoveryCodesDocument';
+
+interface RecoveryCodeListProps {
+  header: ReactNode;
+  codes: string[];
+  onDone(): void;
+}
+
+export function RecoveryCodeList({
+  header,
+  codes,
+  onDone,
+}: RecoveryCodeListProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { email } = useCurrentMember();
+  const { clipboard, crashReporter, documents } = useDeviceServices();
+
+  function copyCodes() {
+    clipboard.copyText(codes.join('\n'));
+    showToast({ message: t('account.recoveryCodes.copied') });
+  }
+
+  async function shareCodes() {
+    try {
+      await documents.sharePdf({
+        html: buildRecoveryCodesHtml(email, codes),
+        fileName: 'baari-recovery-codes',
+      });
+    } catch (error) {
+      crashReporter.captureError(error);
+      showToast({
+        kind: 'error',
+        message: t('account.recoveryCodes.shareFailed'),
+      });
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={header}
+      footer={
+        <Button label={t('account.recoveryCodes.done')} onPress={onDone} />
+      }
+    >
+      <Notice tone="warning" message={t('account.recoveryCodes.keepSafe')} />
+      <Card style={styles.codes}>
+        {codes.map(code => (
+          <AppText
+            key={code}
+            selectable
+            variant="title"
+            isTabular
+            isCentered
+            style={styles.code}
+          >
+            {code}
+          </AppText>
+        ))}
+      </Card>
+      <View style={layout.row}>
+        <Button
+          label={t('account.recoveryCodes.share')}
+          icon="printer-outline"
+          variant="secondary"
+          isCompact
+          onPress={shareCodes}
+          style={layout.fill}
+        />
+        <Button
+          label={t('account.recoveryCodes.copy')}
+          icon="content-copy"
+          variant="secondary"
+          isCompact
+          onPress={copyCodes}
+          style={layout.fill}
+        />
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  codes: { gap: spacing.sm },
+  code: { letterSpacing: 1.5 },
+});
