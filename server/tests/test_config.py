@@ -1,8 +1,12 @@
+import subprocess
+import sys
+
 import pytest
 from pydantic import ValidationError
 
 from baari.config import Settings
 from tests.support.environment import SERVER_DIRECTORY, SETTINGS
+from tests.support.live_server import build_process_environment
 
 
 @pytest.mark.parametrize(
@@ -23,3 +27,20 @@ def test_invalid_setting_is_named(overrides, expected_message):
 @pytest.mark.parametrize("name", Settings.model_fields)
 def test_setting_is_documented(name):
     assert f"`{name.upper()}`" in (SERVER_DIRECTORY.parent / "docs/configuration.md").read_text()
+
+
+def test_production_entry_refuses_to_start_and_names_the_missing_key():
+    environment = build_process_environment()
+    del environment["JWT_SECRET"]
+
+    result = subprocess.run(
+        [sys.executable, "-m", "gunicorn", "--bind", "127.0.0.1:0"],
+        cwd=SERVER_DIRECTORY,
+        env=environment,
+        capture_output=True,
+        text=True,
+        timeout=60,
+    )
+
+    assert result.returncode != 0
+    assert "invalid setting JWT_SECRET: Field required" in result.stderr

@@ -13,8 +13,19 @@ from uuid import uuid4
 import pytest
 
 from baari.core.rate_limits import limiter
-from tests.support.clients import create_member_client, generate_code
-from tests.support.factories import PASSWORD, TODAY, create_clinic, create_member, generate_email
+from tests.billing.factories import create_payment, create_payout_account
+from tests.support.clients import create_client, create_member_client, generate_code
+from tests.support.environment import PLATFORM_SERVICE_KEY
+from tests.support.factories import (
+    PASSWORD,
+    TODAY,
+    create_appointment,
+    create_clinic,
+    create_doctor,
+    create_member,
+    create_slot,
+    generate_email,
+)
 from tests.support.images import build_image
 from tests.test_route_access import CASES, DOCUMENT, OPERATIONS, RULES, get_method
 
@@ -53,6 +64,7 @@ EXAMPLES_BY_TYPE = {
 EXAMPLES_BY_NAME = {
     "accountNumber": "50100123456789",
     "accountNumberConfirmation": "50100123456789",
+    "basePaise": 50000,
     "birthYear": 1975,
     "exitPin": "1234",
     "ifsc": "HDFC0001234",
@@ -128,6 +140,28 @@ def create_scoped_client(member, scope):
     return client
 
 
+def build_platform_request(clinic, rule, argument):
+    """These routes have no `build_request`. They ignore the fields that they don't declare."""
+    doctor = create_doctor(clinic)
+    appointment = create_appointment(doctor)
+    payment = create_payment(appointment, method="online", provider_ref=uuid4().hex)
+    path_ids = {
+        "clinic_id": clinic.id,
+        "appointment_id": appointment.id,
+        "patient_id": appointment.patient_id,
+    }
+    fields = {
+        "doctorId": doctor.id,
+        "slotId": create_slot(doctor).id,
+        "patientId": appointment.patient_id,
+        "providerRef": uuid4().hex,
+        "paymentProviderRef": payment.provider_ref,
+        "revision": create_payout_account(clinic).revision,
+    }
+    path = re.sub(r"<uuid:(\w+)>", lambda match: str(path_ids.get(match[1], uuid4())), rule)
+    return {"path": path, argument: fields}
+
+
 class RequestSender:
     def __init__(self, name):
         self.name = name
@@ -135,11 +169,15 @@ class RequestSender:
         self.create_rows()
 
     def create_rows(self):
-        case, clinic = CASES[self.name], create_clinic()
-        scope = "full" if case.roles or not case.limited_scopes else case.limited_scopes[0]
-        self.client = create_scoped_client(create_member(clinic), scope)
-        path = re.sub(r"<[^>]+>", str(uuid4()), RULES[self.name].rule)
-        self.request = case.build_request(clinic) if case.build_request else {"path": path}
+        case, clinic = CASES[self.name], create_clinic(status="live")
+        rule = RULES[self.name].rule
+        if rule.startswith("/platform/"):
+            self.client = create_client(PLATFORM_SERVICE_KEY)
+            self.request = build_platform_request(clinic, rule, self.argument)
+        else:
+            scope = "full" if case.roles else case.limited_scopes[0]
+            self.client = create_scoped_client(create_member(clinic), scope)
+            self.request = case.build_request(clinic) if case.build_request else {"path": rule}
         self.fields = build_example(self.schema) | self.request.pop(self.argument, {})
 
     def send_request(self, **arguments):

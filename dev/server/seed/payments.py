@@ -125,11 +125,9 @@ def record_payouts() -> None:
         if online_paise and db.session.get(Transaction, payout_id) is None:
             payout = Transaction(
                 id=payout_id,
-                clinic_id=CLINIC_ID,
                 kind=TransactionKind.PAYOUT,
                 method=PaymentMethod.ONLINE,
                 provider_ref=f"pout_{payout_id.hex[:14]}",
                 occurred_at=week_end,
             )
-            ledger.set_amounts(payout, int(online_paise), 0)
-            db.session.add(payout)
+            ledger.record_payout(payout, CLINIC_ID, int(online_paise))

@@ -3,7 +3,6 @@ from datetime import timedelta
 import pytest
 import time_machine
 from alembic import command
-from alembic.config import Config
 from sqlalchemy import func, select
 
 from baari.appointments.models import Appointment
@@ -11,9 +10,12 @@ from baari.billing.models import Transaction
 from baari.core.clock import get_day_bounds, get_now, get_today
 from baari.core.database import db
 from baari.slots.models import BOOKING_GRACE_PERIOD, Slot, SlotState
-from dev.server.prepare import ALEMBIC_CONFIG_PATH
 from dev.server.seed import seed_database
-from tests.support.environment import create_app_with, create_temporary_database
+from tests.support.environment import (
+    build_alembic_config,
+    create_app_with,
+    create_temporary_database,
+)
 from tests.support.factories import parse_ist
 
 IN_PROGRESS = {"done", "in_consultation", "checked_in", "booked", "open slot"}
@@ -25,7 +27,7 @@ def empty_database(tmp_path, monkeypatch):
     monkeypatch.setattr("dev.server.seed.slots.FUTURE_DAY_COUNT", 1)
     monkeypatch.setattr("dev.server.seed.patients.FAMILY_COUNT", 90)
     with create_temporary_database() as url:
-        command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": url}), "head")
+        command.upgrade(build_alembic_config(url), "head")
         with create_app_with(database_url=url, media_url=str(tmp_path)).app_context():
             yield
 

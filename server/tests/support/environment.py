@@ -61,8 +61,8 @@ def create_temporary_database():
             connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
 
 
-def build_alembic_config():
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": DATABASE_URL})
+def build_alembic_config(database_url=DATABASE_URL):
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
 def create_database():

@@ -7,6 +7,7 @@ import subprocess
 import sys
 import time
 from contextlib import contextmanager
+from dataclasses import dataclass
 
 import requests
 
@@ -32,20 +33,43 @@ def build_process_environment(**overrides):
     }
 
 
+@dataclass(frozen=True)
+class LiveServer:
+    port: int
+    process: subprocess.Popen
+
+    @property
+    def url(self):
+        return f"http://127.0.0.1:{self.port}"
+
+
 @contextmanager
-def run_live_server(**setting_overrides):
+def run_process(arguments, **options):
+    with subprocess.Popen(arguments, **options) as process:
+        try:
+            yield process
+        finally:
+            process.terminate()
+
+
+@contextmanager
+def run_gunicorn(log_file=None, **setting_overrides):
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         arguments = ["--bind", f"fd://{listener.fileno()}", "--graceful-timeout", "1"]
-        with subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *arguments, "baari.wsgi:app"],
+        with run_process(
+            [sys.executable, "-m", "gunicorn", *arguments],
             cwd=SERVER_DIRECTORY,
             env=build_process_environment(**setting_overrides),
             pass_fds=[listener.fileno()],
+            stderr=log_file,
         ) as process:
-            try:
-                # The listening socket queues this request until the worker has started.
-                requests.get(f"{url}/health", timeout=60).raise_for_status()
-                yield url
-            finally:
-                process.terminate()
+            server = LiveServer(listener.getsockname()[1], process)
+            # The listening socket queues this request until the worker has started.
+            requests.get(f"{server.url}/health", timeout=60).raise_for_status()
+            yield server
+
+
+@contextmanager
+def run_live_server(**setting_overrides):
+    with run_gunicorn(**setting_overrides) as server:
+        yield server.url
