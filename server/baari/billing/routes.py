@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -9,8 +8,6 @@ from baari.auth.guards import get_actor, require_permission
 from baari.auth.permissions import Permission
 from baari.billing import bills, counter, export, payout_settings, queries, schemas, summary
 from baari.billing.payout_schemas import PayoutAccountRequest, PayoutSettings, UpiIdRequest
-
-CSV_SCHEMA: dict[str, Any] = {"type": "string"}
 
 blueprint = APIBlueprint("billing", __name__)
 
@@ -75,7 +72,11 @@ def list_transactions(query: schemas.LedgerQuery) -> schemas.TransactionPage:
 @blueprint.get("/transactions/export")
 @require_permission(Permission.VIEW_ACCOUNTS)
 @blueprint.input(schemas.PeriodQuery, location="query", arg_name="query")
-@blueprint.output(CSV_SCHEMA, content_type="text/csv")
+@blueprint.doc(
+    responses={
+        200: {"description": "The ledger", "content": {"text/csv": {"schema": {"type": "string"}}}}
+    }
+)
 def export_transactions(query: schemas.PeriodQuery) -> Response:
     chunks = export.generate_csv(get_actor().clinic_id, query.bounds)
     return Response(

@@ -10,6 +10,8 @@ const WRITE_INTERVAL_MS = 500;
 
 // Patient records must never be listed here: each opening is audited.
 const PERSISTED_ENDPOINTS: (keyof typeof api.endpoints)[] = [
+  'getCollectionSummary',
+  'getCounterSummary',
   'getCurrentMember',
   'listAppointments',
   'listDoctors',

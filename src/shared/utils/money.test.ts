@@ -1,4 +1,5 @@
-import { formatPaise, parseRupees } from './money';
+import gstCases from '../../../server/tests/billing/gst_cases.json';
+import { calculateGstPaise, formatPaise, parseRupees } from './money';
 
 it.each([
   [0, '₹0.00'],
@@ -26,3 +27,10 @@ it.each([
 it.each(['', '1.234', '19,99', '-5', '5e3', 'five'])('refuses "%s"', text => {
   expect(parseRupees(text)).toBeNull();
 });
+
+it.each(gstCases)(
+  'previews GST on $basePaise at $rateBasisPoints basis points as the server does',
+  ({ basePaise, rateBasisPoints, gstPaise }) => {
+    expect(calculateGstPaise(basePaise, rateBasisPoints)).toBe(gstPaise);
+  },
+);

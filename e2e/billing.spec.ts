@@ -1,0 +1,247 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { runApiAtTime } from './support/apiAtTime';
+import { createAccessToken, generateCode } from './support/backend';
+import {
+  callPlatform,
+  collectCash,
+  findHeadlineAmount,
+  openAccountsTab,
+  payOnline,
+} from './support/billing';
+import type { TestClinic } from './support/clinic';
+import {
+  expect,
+  findButton,
+  findField,
+  openSignedIn,
+  test,
+} from './support/fixtures';
+
+async function addVisit(clinic: TestClinic, name = 'Asha Kulkarni') {
+  return clinic.addAppointment(await clinic.addDoctor(), { name });
+}
+
+async function openCollectionForm(page: Page) {
+  await page.getByText('Asha Kulkarni').click();
+  await findButton(page, /Collect fee/).click();
+}
+
+async function readDownload(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    findButton(page, buttonName).click(),
+  ]);
+  return readFile(await download.path(), 'utf8');
+}
+
+test(
+  'a ₹500 collection at 18 % shows in the ledger and raises the day total by ₹590',
+  { tag: '@acceptance' },
+  async ({ page, clinic }) => {
+    await collectCash(
+      clinic,
+      (await addVisit(clinic, 'Imran Qureshi')).id,
+      10000,
+    );
+    await addVisit(clinic);
+    await openSignedIn(page, await clinic.addMember('accounts'));
+    await expect(findHeadlineAmount(page)).toHaveText('₹118.00');
+
+    await findButton(page, 'Collect').click();
+    await findButton(page, /Asha Kulkarni/).click();
+    await findField(page, 'Amount before GST').fill('₹500');
+    await findButton(page, 'Collect ₹590.00').click();
+    await findButton(page, 'Done').click();
+
+    await expect(findHeadlineAmount(page)).toHaveText('₹708.00');
+    await findButton(page, /Asha Kulkarni/).click();
+    await expect(
+      page.getByText('Base₹500.00GST (18%)₹90.00Total₹590.00'),
+    ).toBeVisible();
+  },
+);
+
+test.describe('on a phone that is already in the next day', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test(
+    'a collection at 23:50 IST counts in that day, not the next',
+    { tag: '@acceptance' },
+    async ({ page, clinic, request }) => {
+      const { id } = await addVisit(clinic);
+      const accessToken = await createAccessToken(clinic.admin);
+      await runApiAtTime('2027-01-10T23:50:00+05:30', async url => {
+        await request.post(`${url}/appointments/${id}/collections`, {
+          headers: { Authorization: `Bearer ${accessToken}` },
+          data: { id: randomUUID(), basePaise: 50000, method: 'cash' },
+          failOnStatusCode: true,
+        });
+      });
+
+      await openSignedIn(page, await clinic.addMember('accounts'));
+
+      await expect(findButton(page, /Mon, 11 Jan/)).toContainText('₹0.00');
+      await findButton(page, 'Previous day').click();
+      await expect(findButton(page, /Sun, 10 Jan/)).toContainText('₹590.00');
+      await expect(page.getByText(/10 Jan, 11:5\d pm · Cash/)).toBeVisible();
+    },
+  );
+});
+
+test('the desk collects the usual fee in three taps', async ({
+  page,
+  clinic,
+}) => {
+  await addVisit(clinic);
+  await openSignedIn(page, await clinic.addMember('frontdesk'));
+
+  await page.getByText('Asha Kulkarni').click();
+  await findButton(page, /Collect fee/).click();
+  await findButton(page, 'Collect ₹590.00').click();
+
+  await expect(page.getByText('R/26-27/000001')).toBeVisible();
+  await findButton(page, 'Done').click();
+  await findButton(page, /counter total/i).click();
+  await expect(page.getByText('Cash1 payment₹590.00')).toBeVisible();
+});
+
+test('a lost response leaves one payment', async ({ page, clinic }) => {
+  await addVisit(clinic);
+  await openSignedIn(page, clinic.admin);
+  await openCollectionForm(page);
+  await page.route('**/collections', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await findButton(page, 'Collect ₹590.00').click();
+
+  await findButton(page, 'View receipt').click();
+  await findButton(page, 'Done').click();
+  await openAccountsTab(page);
+  await expect(findHeadlineAmount(page)).toHaveText('₹590.00');
+});
+
+test('the receipt prints a name as typed', async ({
+  page,
+  secondPage,
+  clinic,
+}) => {
+  await collectCash(clinic, (await addVisit(clinic, '<b>प्रिया</b> & Co')).id);
+  await openSignedIn(page, await clinic.addMember('accounts'));
+  await findButton(page, /प्रिया/).click();
+  await findButton(page, 'Receipt').click();
+
+  await secondPage.setContent(await readDownload(page, 'Print or share'));
+
+  await expect(
+    secondPage.getByRole('cell', { name: '<b>प्रिया</b> & Co' }),
+  ).toBeVisible();
+});
+
+test('a refund with a reason returns the day total to zero', async ({
+  page,
+  clinic,
+}) => {
+  await collectCash(clinic, (await addVisit(clinic)).id);
+  await openSignedIn(page, await clinic.addMember('accounts'));
+
+  await findButton(page, /Asha Kulkarni/).click();
+  await findButton(page, 'Refund').click();
+  await findField(page, 'Reason for the refund').fill('Wrong patient');
+  await findButton(page, 'Refund ₹590.00').click();
+
+  await expect(findHeadlineAmount(page)).toHaveText('₹0.00');
+  await findButton(page, /Cash refund/).click();
+  await expect(page.getByText('Wrong patient')).toBeVisible();
+});
+
+test('an online payment after a counter one appears under Refund due', async ({
+  page,
+  clinic,
+}) => {
+  const { id } = await addVisit(clinic);
+  await collectCash(clinic, id);
+  await openSignedIn(page, await clinic.addMember('accounts'));
+  await expect(findButton(page, 'Refund due, 0')).toBeVisible();
+
+  await payOnline(id);
+
+  await findButton(page, 'Refund due, 1').click();
+  await findButton(page, /Asha Kulkarni/).click();
+  await expect(page.getByText(/paid more than once/)).toBeVisible();
+});
+
+test('the export is UTF-8 with one byte order mark', async ({
+  page,
+  clinic,
+}) => {
+  await collectCash(clinic, (await addVisit(clinic, 'प्रिया')).id);
+  await openSignedIn(page, await clinic.addMember('accounts'));
+
+  const csv = await readDownload(page, 'Export as CSV');
+
+  expect(csv).toMatch(/^\uFEFFDate \(IST\),/);
+  expect(csv).toContain(',प्रिया,Dr Anjali Rao,Cash,500.00,18.00,90.00,590.00,');
+});
+
+test('a payout account is pending until the platform verifies it', async ({
+  page,
+  clinic,
+}) => {
+  await openSignedIn(page, clinic.admin);
+  await openAccountsTab(page);
+  await findButton(page, 'Payout account').click();
+
+  await findButton(page, 'Add bank account').click();
+  await findField(page, 'Account holder').fill('Lotus Clinic');
+  await findField(page, 'Account number').fill('5010 0123 4567 89');
+  await findField(page, 'Account number again').fill('50100123456789');
+  await findField(page, 'IFSC').fill('hdfc0001234');
+  await findField(page, 'Code from your authenticator app').fill(
+    await generateCode(clinic.admin),
+  );
+  await findButton(page, 'Save').click();
+
+  await expect(page.getByText('•••• 6789Pending verification')).toBeVisible();
+  await callPlatform(
+    `PUT /platform/clinics/${clinic.id}/payout-account/state`,
+    {
+      revision: 1,
+      state: 'verified',
+      providerAccountId: 'acc_1',
+    },
+  );
+  await findButton(page, 'Back').click();
+  await findButton(page, 'Payout account').click();
+  await expect(page.getByText('•••• 6789Verified')).toBeVisible();
+});
+
+test('a saved UPI ID gives the desk a QR code for the total', async ({
+  page,
+  clinic,
+}) => {
+  await addVisit(clinic);
+  await openSignedIn(page, clinic.admin);
+  await openAccountsTab(page);
+  await findButton(page, 'Payout account').click();
+  await findButton(page, 'Add UPI ID').click();
+  await findField(page, 'UPI ID').fill(' Lotus@OkHDFCBank ');
+  await findField(page, 'Code from your authenticator app').fill(
+    await generateCode(clinic.admin),
+  );
+  await findButton(page, 'Save').click();
+  await expect(findButton(page, 'Change UPI ID')).toBeVisible();
+
+  await openSignedIn(page, await clinic.addMember('frontdesk'));
+  await openCollectionForm(page);
+  await page.getByRole('radio', { name: 'UPI' }).click();
+
+  await expect(
+    page.getByRole('img', { name: 'UPI QR code for ₹590.00' }),
+  ).toBeVisible();
+  await expect(page.getByText('lotus@okhdfcbank')).toBeVisible();
+});

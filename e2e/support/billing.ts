@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { TransactionView } from '../../src/services/api';
+import { callApi } from './backend';
+import type { TestClinic } from './clinic';
+import { getServerTimeMs } from './environment';
+
+// The development key, from dev/server/settings.py.
+const PLATFORM_SERVICE_KEY = 'baari-development-platform-key-01';
+
+export function callPlatform<Result>(route: string, body?: object) {
+  return callApi<Result>(route, { accessToken: PLATFORM_SERVICE_KEY, body });
+}
+
+export function collectCash(
+  clinic: TestClinic,
+  appointmentId: string,
+  basePaise = 50000,
+) {
+  return clinic.callAsAdmin<TransactionView>(
+    `POST /appointments/${appointmentId}/collections`,
+    {
+      id: randomUUID(),
+      basePaise,
+      method: 'cash',
+    },
+  );
+}
+
+export function payOnline(appointmentId: string) {
+  return callPlatform(`POST /platform/appointments/${appointmentId}/payments`, {
+    providerRef: `pay_${randomUUID().slice(0, 8)}`,
+    occurredAt: new Date(getServerTimeMs()).toISOString(),
+    basePaise: 50000,
+    gstRateBasisPoints: 1800,
+  });
+}
+
+export async function openAccountsTab(page: Page) {
+  await page.getByRole('tab', { name: 'Accounts' }).click();
+}
+
+export function findHeadlineAmount(page: Page) {
+  return page.getByTestId('headline-amount').filter({ visible: true });
+}

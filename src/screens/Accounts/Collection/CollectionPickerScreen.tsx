@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { matchesSearch } from '../../../components/appointments/appointmentSearch';
+import { CardSegment } from '../../../components/common/Card';
+import { DateSwitcher } from '../../../components/common/DateSwitcher';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { QueryView } from '../../../components/common/QueryView';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { TextField } from '../../../components/common/TextField';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useToday } from '../../../hooks/useServerClock';
+import {
+  type AppointmentView,
+  useListCollectableAppointmentsQuery,
+} from '../../../services/api';
+import type { ScreenProps } from '../../../shared/navigation';
+import { layout } from '../../../styles/layout';
+import { spacing } from '../../../styles/theme';
+import { BillingAppointmentRow } from '../components/BillingAppointmentRow';
+
+export function CollectionPickerScreen({
+  navigation,
+}: ScreenProps<'CollectionPicker'>) {
+  const { t } = useTranslation();
+  const [date, setDate] = useState(useToday());
+  const [searchText, setSearchText] = useState('');
+  const query = useListCollectableAppointmentsQuery({ date });
+  const pullToRefresh = usePullToRefresh(query.refetch);
+
+  function renderAppointments(appointments: AppointmentView[]) {
+    const matches = appointments.filter(appointment =>
+      matchesSearch(appointment, searchText),
+    );
+    if (matches.length === 0) {
+      const state = appointments.length === 0 ? 'empty' : 'noMatch';
+      return (
+        <EmptyState
+          illustration={state === 'empty' ? 'receipt' : 'search'}
+          title={t(`billing.picker.${state}Title`)}
+          message={t(`billing.picker.${state}Message`)}
+        />
+      );
+    }
+    return (
+      <FlashList
+        key={`${date}:${searchText}`}
+        data={matches}
+        keyExtractor={appointment => appointment.id}
+        renderItem={({ item, index }) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === matches.length - 1}
+          >
+            <BillingAppointmentRow
+              appointment={item}
+              onPress={() =>
+                navigation.replace('CollectPayment', { appointmentId: item.id })
+              }
+            />
+          </CardSegment>
+        )}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={layout.list}
+        {...pullToRefresh}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('billing.picker.title')}>
+          <DateSwitcher date={date} onChange={setDate} />
+        </ScreenHeader>
+      }
+    >
+      <View style={styles.search}>
+        <TextField
+          label={t('billing.picker.search')}
+          isLabelHidden
+          placeholder={t('billing.picker.search')}
+          icon="magnify"
+          returnKeyType="search"
+          isClearable
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <QueryView query={query}>
+        {({ items }) => renderAppointments(items)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

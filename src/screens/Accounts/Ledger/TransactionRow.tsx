@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Avatar } from '../../../components/common/Avatar';
+import type { IconName } from '../../../components/common/Icon';
+import { Touchable } from '../../../components/common/Touchable';
+import type { TransactionKind, TransactionView } from '../../../services/api';
+import { formatDateTime } from '../../../shared/utils/dates';
+import { formatAmount, formatPaise } from '../../../shared/utils/money';
+import { joinDetails } from '../../../shared/utils/text';
+import { layout } from '../../../styles/layout';
+import { spacing } from '../../../styles/theme';
+import { METHOD_ICONS } from '../transactionDisplay';
+import { TransactionDetails } from './TransactionDetails';
+
+const KIND_ICONS: Partial<Record<TransactionKind, IconName>> = {
+  refund: 'cash-refund',
+  payout: 'bank-outline',
+};
+
+interface TransactionRowProps {
+  transaction: TransactionView;
+  isExpanded: boolean;
+  onToggle(): void;
+}
+
+export function TransactionRow({
+  transaction,
+  isExpanded,
+  onToggle,
+}: TransactionRowProps) {
+  const { t } = useTranslation();
+  const { kind, method, totalPaise } = transaction;
+  const isRefund = kind === 'refund';
+  const isPayout = kind === 'payout';
+  const methodName = t(`billing.methods.${method}`);
+  const methodText = isRefund
+    ? t('billing.ledger.refundMethod', { method: methodName })
+    : methodName;
+
+  return (
+    <>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+        style={styles.row}
+      >
+        <Avatar
+          icon={KIND_ICONS[kind] ?? METHOD_ICONS[method]}
+          tone={isExpanded ? 'primary' : 'neutral'}
+        />
+        <View style={layout.fill}>
+          <View style={styles.line}>
+            <AppText variant="title" numberOfLines={1} style={layout.fill}>
+              {transaction.patientName ?? t('billing.ledger.payout')}
+            </AppText>
+            <AppText
+              variant="title"
+              color={isRefund ? 'error' : 'text'}
+              isTabular
+            >
+              {formatPaise(isRefund ? -totalPaise : totalPaise)}
+            </AppText>
+          </View>
+          <View style={styles.line}>
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              style={layout.fill}
+            >
+              {joinDetails(
+                formatDateTime(transaction.occurredAt),
+                !isPayout && methodText,
+              )}
+            </AppText>
+            <AppText
+              variant="chip"
+              weight="regular"
+              color="textSecondary"
+              style={styles.split}
+            >
+              {isPayout
+                ? t('billing.ledger.notCounted')
+                : t('billing.ledger.baseAndGst', {
+                    base: formatAmount(transaction.basePaise),
+                    gst: formatAmount(transaction.gstPaise),
+                  })}
+            </AppText>
+          </View>
+        </View>
+      </Touchable>
+      {isExpanded && <TransactionDetails transaction={transaction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  split: { maxWidth: '50%', textAlign: 'right' },
+});
