@@ -41,15 +41,13 @@ export function createBillingRouter(state: FakeState): Router {
   });
 
   router.post('/transactions/:id/refund', ({ body }, response) => {
-    response
-      .status(201)
-      .json(
-        buildTransaction({
-          id: body.id,
-          kind: 'refund',
-          refundReason: body.reason,
-        }),
-      );
+    response.status(201).json(
+      buildTransaction({
+        id: body.id,
+        kind: 'refund',
+        refundReason: body.reason,
+      }),
+    );
   });
 
   const bodiesByPath: Record<string, () => object> = {

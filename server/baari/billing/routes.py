@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -8,6 +9,10 @@ from baari.auth.guards import get_actor, require_permission
 from baari.auth.permissions import Permission
 from baari.billing import bills, counter, export, payout_settings, queries, schemas, summary
 from baari.billing.payout_schemas import PayoutAccountRequest, PayoutSettings, UpiIdRequest
+
+CSV_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"description": "The ledger", "content": {"text/csv": {"schema": {"type": "string"}}}}
+}
 
 blueprint = APIBlueprint("billing", __name__)
 
@@ -72,11 +77,7 @@ def list_transactions(query: schemas.LedgerQuery) -> schemas.TransactionPage:
 @blueprint.get("/transactions/export")
 @require_permission(Permission.VIEW_ACCOUNTS)
 @blueprint.input(schemas.PeriodQuery, location="query", arg_name="query")
-@blueprint.doc(
-    responses={
-        200: {"description": "The ledger", "content": {"text/csv": {"schema": {"type": "string"}}}}
-    }
-)
+@blueprint.doc(responses=CSV_RESPONSES)
 def export_transactions(query: schemas.PeriodQuery) -> Response:
     chunks = export.generate_csv(get_actor().clinic_id, query.bounds)
     return Response(
