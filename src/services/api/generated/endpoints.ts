@@ -1223,8 +1223,7 @@ export type ListTransactionsApiArg = {
   method?: PaymentMethod | null;
   doctorId?: string | null;
 };
-export type ExportTransactionsApiResponse =
-  /** status 200 Successful response */ GeneratedSchema;
+export type ExportTransactionsApiResponse = /** status 200 The ledger */ string;
 export type ExportTransactionsApiArg = {
   period: Period;
   date: string;
@@ -1849,7 +1848,6 @@ export type TransactionPage = {
   items: TransactionView[];
   nextCursor: string | null;
 };
-export type GeneratedSchema = {};
 export type RefundRequest = {
   id: string;
   reason: string;
