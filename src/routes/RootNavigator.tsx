@@ -8,6 +8,7 @@ import { selectSessionStage } from '../shared/redux/sessionSlice';
 import { authScreensByStage } from './accountScreens';
 import { SignedInNavigator } from './SignedInNavigator';
 import { Stack, stackOptions } from './Stack';
+import { WaitingRoomNavigator } from './WaitingRoomNavigator';
 
 /** The session's stage alone decides which screens exist. */
 export function RootNavigator() {
@@ -23,8 +24,9 @@ export function RootNavigator() {
 
   switch (stage) {
     case 'restoring':
-    case 'waitingRoom':
       return null;
+    case 'waitingRoom':
+      return <WaitingRoomNavigator />;
     case 'signedIn':
       return <SignedInNavigator />;
     default:

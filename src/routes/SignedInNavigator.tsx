@@ -1,5 +1,6 @@
 import { OverlayProvider } from '../components/common/OverlayProvider';
 import { CurrentMemberContext } from '../contexts/CurrentMemberContext';
+import { useDayPrefetch } from '../hooks/useDayPrefetch';
 import { useFeed } from '../hooks/useFeed';
 import { useNewBookingAlert } from '../hooks/useNewBookingAlert';
 import { MemberLoadingScreen } from '../screens/Auth/MemberLoadingScreen';
@@ -14,6 +15,7 @@ import { TabNavigator } from './TabNavigator';
 
 function FeedSubscriber() {
   useFeed(useNewBookingAlert());
+  useDayPrefetch();
   return null;
 }
 

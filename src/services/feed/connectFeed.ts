@@ -22,39 +22,53 @@ export interface Feed {
   close(): void;
 }
 
-const RECONNECTION_DELAY_MS = 1000;
-const MAX_RECONNECTION_DELAY_MS = 15_000;
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 15_000;
+
+/** Exponential, with jitter so that a restarted server's clients do not return at once. */
+export function calculateRetryDelay(failureCount: number): number {
+  const ceilingMs = Math.min(
+    MIN_RETRY_DELAY_MS * 2 ** failureCount,
+    MAX_RETRY_DELAY_MS,
+  );
+  return ceilingMs * (0.5 + Math.random() / 2);
+}
 
 export function connectFeed(options: FeedOptions): Feed {
   const socket = io(options.feedUrl, {
     transports: ['websocket'],
     auth: { accessToken: options.accessToken },
     forceNew: true,
-    reconnectionDelay: RECONNECTION_DELAY_MS,
-    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+    // Socket.IO's own retries stop once the server closes or refuses a connection.
+    reconnection: false,
   });
+  let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function handleInterruption() {
-    options.onInterruption();
-    // Socket.IO retries by itself unless the server closed or refused the connection.
-    if (!socket.active) {
-      retryTimer = setTimeout(() => socket.connect(), RECONNECTION_DELAY_MS);
+  function reconnect() {
+    clearTimeout(retryTimer);
+    if (!socket.connected) {
+      socket.disconnect().connect();
     }
   }
 
-  socket.on('connect', options.onConnect);
+  function handleInterruption() {
+    options.onInterruption();
+    retryTimer = setTimeout(reconnect, calculateRetryDelay(failureCount));
+    failureCount += 1;
+  }
+
+  socket.on('connect', () => {
+    failureCount = 0;
+    options.onConnect();
+  });
   socket.on('disconnect', handleInterruption);
   socket.on('connect_error', handleInterruption);
   socket.on('appointment.created', options.onAppointmentCreated);
   socket.on('appointment.updated', options.onAppointmentUpdated);
 
   return {
-    reconnect() {
-      if (!socket.connected) {
-        socket.disconnect().connect();
-      }
-    },
+    reconnect,
     close() {
       clearTimeout(retryTimer);
       socket.off().disconnect();

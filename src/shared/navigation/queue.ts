@@ -8,4 +8,5 @@ export type QueueParamList = {
   };
   BookingConfirmation: { appointment: AppointmentView };
   Reschedule: { appointmentId: string; shouldBlockSlot?: boolean };
+  WaitingRoom: undefined;
 };

@@ -7,6 +7,8 @@ import { createEncryptedStorage } from './encryptedStorage';
 import type { RootState } from './rootReducer';
 
 const WRITE_INTERVAL_MS = 500;
+// Tomorrow's list is fetched up to two days before it is last needed.
+const DAY_RETENTION_MS = 2 * 24 * 60 * 60 * 1000;
 
 // Patient records must never be listed here: each opening is audited.
 const PERSISTED_ENDPOINTS: (keyof typeof api.endpoints)[] = [
@@ -17,12 +19,21 @@ const PERSISTED_ENDPOINTS: (keyof typeof api.endpoints)[] = [
   'listDoctors',
 ];
 
+type CachedQuery = RootState['api']['queries'][string];
+
+/** A launch restarts RTK Query's own expiry, so old days would otherwise stay for ever. */
+function isExpiredDay(query: CachedQuery): boolean {
+  const ageMs = Date.now() - (query?.fulfilledTimeStamp ?? 0);
+  return query?.endpointName === 'listAppointments' && ageMs > DAY_RETENTION_MS;
+}
+
 /** Keeps each listed query's last data, also while its refetch is pending or has failed. */
 function selectPersistedQueries({ queries }: RootState['api']) {
   const entries = Object.entries(queries)
     .filter(
       ([, query]) =>
         query?.data !== undefined &&
+        !isExpiredDay(query) &&
         PERSISTED_ENDPOINTS.some(name => name === query.endpointName),
     )
     .map(([cacheKey, query]) => [

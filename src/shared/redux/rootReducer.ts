@@ -10,12 +10,14 @@ import type { ApiDependencies } from '../../services/api/baseApi';
 import type { DeviceServices } from '../../services/device/DeviceServices';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
+import { ownBookingsSlice } from './ownBookingsSlice';
 import { sessionSlice } from './sessionSlice';
 
 export const rootReducer = combineSlices(
   api,
   clockSlice,
   connectionSlice,
+  ownBookingsSlice,
   sessionSlice,
 );
 

@@ -15,6 +15,7 @@ import {
 } from './rootReducer';
 import { selectAccessToken, selectSessionStage } from './sessionSlice';
 import { endSession, restoreSession } from './sessionThunks';
+import { sessionScopeMiddleware } from './waitingRoomStage';
 
 /** The session stage is `restoring` until the cache and the keychain have been read. */
 export function createStore(services: DeviceServices) {
@@ -54,7 +55,7 @@ export function createStore(services: DeviceServices) {
         // Both checks walk the whole query cache on every action.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware),
+      }).concat(api.middleware, sessionScopeMiddleware),
   });
   const persistor = persistStore(store, null, () => dispatch(restoreSession()));
   return store;

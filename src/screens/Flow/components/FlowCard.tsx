@@ -1,0 +1,128 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  describePayment,
+  getStatusStart,
+  STATUS_TONES,
+} from '../../../components/appointments/appointmentDisplay';
+import { NEXT_ACTIONS } from '../../../components/appointments/statusActions';
+import { AppText } from '../../../components/common/AppText';
+import { Chip } from '../../../components/common/Chip';
+import { Touchable } from '../../../components/common/Touchable';
+import { useServerClock } from '../../../hooks/useServerClock';
+import type { AppointmentView } from '../../../services/api';
+import { t } from '../../../shared/i18n';
+import { formatDuration } from '../../../shared/i18n/formatters';
+import { countElapsedMinutes } from '../../../shared/utils/dates';
+import {
+  colors,
+  radii,
+  shadows,
+  spacing,
+  type Tone,
+} from '../../../styles/theme';
+import { SwipeToAdvance } from './SwipeToAdvance';
+
+const LONG_WAIT_MINUTES = 30;
+
+interface FlowCardProps {
+  appointment: AppointmentView;
+  doctorName: string;
+  onOpen(appointmentId: string): void;
+}
+
+interface ChipContent {
+  label: string;
+  tone: Tone;
+}
+
+function describeElapsedTime(
+  { status }: AppointmentView,
+  elapsedMinutes: number,
+): ChipContent {
+  const isLongWait =
+    status === 'checked_in' && elapsedMinutes >= LONG_WAIT_MINUTES;
+  return {
+    label: formatDuration(elapsedMinutes),
+    tone: isLongWait ? 'error' : STATUS_TONES[status],
+  };
+}
+
+function describePaymentChip(appointment: AppointmentView): ChipContent {
+  const { paymentState, isRefundDue } = appointment;
+  const isPaid =
+    paymentState === 'paid_online' || paymentState === 'paid_counter';
+  return isPaid && !isRefundDue
+    ? { label: t('queue.flow.paid'), tone: 'success' }
+    : { label: describePayment(appointment), tone: 'warning' };
+}
+
+function Card({ appointment, doctorName, onOpen }: FlowCardProps) {
+  const { token, patientName, status } = appointment;
+  const nextAction = NEXT_ACTIONS[status];
+  const statusStart = getStatusStart(appointment);
+  const elapsedMinutes = useServerClock(nowMs =>
+    statusStart === null ? null : countElapsedMinutes(statusStart, nowMs),
+  );
+  const chip =
+    elapsedMinutes === null
+      ? describePaymentChip(appointment)
+      : describeElapsedTime(appointment, elapsedMinutes);
+  const label = [
+    patientName,
+    t(`appointments.status.${status}`),
+    chip.label,
+    t('appointments.token', { token }),
+    doctorName,
+  ].join(', ');
+
+  const card = (
+    <Touchable
+      aria-label={label}
+      onPress={() => onOpen(appointment.id)}
+      style={styles.card}
+    >
+      <View style={styles.top}>
+        <AppText variant="subheading" weight="bold">
+          {token}
+        </AppText>
+        <Chip {...chip} />
+      </View>
+      <AppText weight="semiBold" numberOfLines={2} style={styles.name}>
+        {patientName}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+        {doctorName}
+      </AppText>
+    </Touchable>
+  );
+
+  return nextAction ? (
+    <SwipeToAdvance action={nextAction} appointment={appointment}>
+      {card}
+    </SwipeToAdvance>
+  ) : (
+    card
+  );
+}
+
+export const FlowCard = memo(Card);
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    minHeight: 104,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  name: { flexGrow: 1, marginTop: 2, fontSize: 15, lineHeight: 20 },
+});

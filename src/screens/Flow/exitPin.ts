@@ -1,0 +1,1 @@
+export const EXIT_PIN_LENGTH = 4;
