@@ -1,23 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildInstant, drMenon } from '../../../dev/fake-server/fixtures';
 import {
-  buildAppointment,
-  buildInstant,
-  drMenon,
-} from '../../../dev/fake-server/fixtures';
+  addAppointment,
+  countDayRequests,
+} from '../../../dev/testing/appointments';
 import {
   fillField,
   pressControl,
   renderSignedIn,
   server,
 } from '../../../dev/testing/renderApp';
-import type { AppointmentView } from '../../services/api';
-
-function addAppointment(overrides: Partial<AppointmentView> = {}) {
-  const appointment = buildAppointment(overrides);
-  server.state.appointments.push(appointment);
-  return appointment;
-}
 
 async function openSheet() {
   await pressControl(/Token 1/);
@@ -45,7 +38,7 @@ describe('states', () => {
     await renderSignedIn('frontdesk');
     await waitFor(() =>
       // The second request follows the feed's connect.
-      expect(server.getRequests('GET /appointments')).toHaveLength(2),
+      expect(countDayRequests()).toBe(2),
     );
     await screen.findByRole('button', { name: 'Retry' });
 

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import {
   describePayment,
@@ -67,7 +68,14 @@ function Row({ appointment, doctorName, onOpen }: AppointmentRowProps) {
   );
 }
 
-export const AppointmentRow = memo(Row);
+/** Omits `queuePosition`, which a row does not show and which one Start changes for many. */
+function flattenProps({ appointment, ...otherProps }: AppointmentRowProps) {
+  return { ...otherProps, ...appointment, queuePosition: null };
+}
+
+export const AppointmentRow = memo(Row, (previous, next) =>
+  shallowEqual(flattenProps(previous), flattenProps(next)),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,0 +1,41 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { act, screen } from '@testing-library/react-native';
+
+import type { DeviceServices } from '../../src/services/device/DeviceServices';
+import {
+  createEncryptedStorage,
+  STORAGE_NAME,
+} from '../../src/shared/redux/encryptedStorage';
+import { renderApp, server } from './renderApp';
+
+const CACHE_ITEM_NAME = 'persist:root';
+
+/** Also cuts the fake server's routes while `isConnected` is false. */
+export function setNetwork(isConnected: boolean) {
+  if (isConnected) {
+    server.restoreRoutes();
+  } else {
+    server.dropRoute('*');
+  }
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+  act(() => listener({ isConnected } as NetInfoState));
+}
+
+/** A cold start: only the keychain and the storage remain. */
+export function relaunchApp({ keychain }: DeviceServices) {
+  screen.unmount();
+  return renderApp({ keychain });
+}
+
+/** Every stored value, as someone with the phone's files would read it. */
+export async function readRawStorage(): Promise<string> {
+  const storage = createAsyncStorage(STORAGE_NAME);
+  return JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+}
+
+export async function readDecryptedCache({ keychain }: DeviceServices) {
+  return (
+    (await createEncryptedStorage(keychain).getItem(CACHE_ITEM_NAME)) ?? ''
+  );
+}
