@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import { runApiAtTime } from './support/apiAtTime';
 import { createAccessToken, generateCode } from './support/backend';
@@ -10,6 +9,7 @@ import {
   findHeadlineAmount,
   openAccountsTab,
   payOnline,
+  readDownload,
 } from './support/billing';
 import type { TestClinic } from './support/clinic';
 import {
@@ -27,14 +27,6 @@ async function addVisit(clinic: TestClinic, name = 'Asha Kulkarni') {
 async function openCollectionForm(page: Page) {
   await page.getByText('Asha Kulkarni').click();
   await findButton(page, /Collect fee/).click();
-}
-
-async function readDownload(page: Page, buttonName: string) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    findButton(page, buttonName).click(),
-  ]);
-  return readFile(await download.path(), 'utf8');
 }
 
 test(

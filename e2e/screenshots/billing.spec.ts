@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 
 import { generateCode } from '../support/backend';
 import {
@@ -8,6 +7,7 @@ import {
   findHeadlineAmount,
   openAccountsTab,
   payOnline,
+  readDownload,
 } from '../support/billing';
 import {
   expect,
@@ -32,10 +32,11 @@ async function chooseOption(page: Page, name: string) {
 
 async function captureLoaded(
   page: Page,
-  ...options: [string, typeof WITH_TABLET?]
+  name: string,
+  viewports?: typeof WITH_TABLET,
 ) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await captureScreen(page, ...options);
+  await captureScreen(page, name, viewports);
 }
 
 test('accounts and ledger', async ({ page }) => {
@@ -155,11 +156,7 @@ test('receipt and refund', async ({ page, secondPage, clinic }) => {
   await findButton(page, 'View receipt').click();
   await captureLoaded(page, 'receipt');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    findButton(page, 'Print or share').click(),
-  ]);
-  await secondPage.setContent(await readFile(await download.path(), 'utf8'));
+  await secondPage.setContent(await readDownload(page, 'Print or share'));
   await secondPage.pdf({
     path: 'screenshots/receipt.pdf',
     preferCSSPageSize: true,

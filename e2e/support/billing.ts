@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import type { TransactionView } from '../../src/services/api';
 import { callApi } from './backend';
 import type { TestClinic } from './clinic';
 import { getServerTimeMs } from './environment';
+import { findButton } from './fixtures';
 
 // The development key, from dev/server/settings.py.
 const PLATFORM_SERVICE_KEY = 'baari-development-platform-key-01';
@@ -43,4 +45,12 @@ export async function openAccountsTab(page: Page) {
 
 export function findHeadlineAmount(page: Page) {
   return page.getByTestId('headline-amount').filter({ visible: true });
+}
+
+export async function readDownload(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    findButton(page, buttonName).click(),
+  ]);
+  return readFile(await download.path(), 'utf8');
 }

@@ -2,7 +2,6 @@ import type { IconName } from '../../components/common/Icon';
 import type { PaymentMethod, TransactionView } from '../../services/api';
 import { t } from '../../shared/i18n';
 import { formatInstant, type Instant } from '../../shared/utils/dates';
-import { formatPaise } from '../../shared/utils/money';
 
 export interface Detail {
   label: string;
@@ -32,20 +31,6 @@ export function formatGstLabel(gstRateBasisPoints: number): string {
 
 export function isRefundable({ kind, refundedAt }: TransactionView): boolean {
   return kind === 'counter' && refundedAt === null;
-}
-
-export function listAmountDetails(amounts: Amounts): Detail[] {
-  return [
-    { label: t('billing.fields.base'), value: formatPaise(amounts.basePaise) },
-    {
-      label: formatGstLabel(amounts.gstRateBasisPoints),
-      value: formatPaise(amounts.gstPaise),
-    },
-    {
-      label: t('billing.fields.total'),
-      value: formatPaise(amounts.totalPaise),
-    },
-  ];
 }
 
 /** The transaction's facts other than its amounts, without those that are empty. */

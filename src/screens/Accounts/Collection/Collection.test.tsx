@@ -222,7 +222,7 @@ describe('receipt', () => {
     stubBill({ payments: [buildTransaction()] });
     await renderSignedIn('frontdesk');
 
-    await pressControl(/^Token 1|^Asha Kulkarni/);
+    await pressControl(/^Asha Kulkarni/);
     await pressControl(/Receipt/);
 
     await screen.findByText('R/26-27/000001');

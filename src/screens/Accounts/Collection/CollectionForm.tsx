@@ -11,6 +11,7 @@ import { FormTextField } from '../../../components/common/FormTextField';
 import { rupeesInput } from '../../../components/common/inputPresets';
 import { Notice } from '../../../components/common/Notice';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { type Bill, useCollectPaymentMutation } from '../../../services/api';
@@ -21,10 +22,9 @@ import {
   formatAmount,
   formatPaise,
 } from '../../../shared/utils/money';
+import { AmountList } from '../components/AmountList';
 import { BillingAppointmentRow } from '../components/BillingAppointmentRow';
-import { DetailList } from '../components/DetailList';
-import { SubmitFooter } from '../components/SubmitFooter';
-import { type Amounts, listAmountDetails } from '../transactionDisplay';
+import type { Amounts } from '../transactionDisplay';
 import {
   basePaiseField,
   collectionSchema,
@@ -165,7 +165,7 @@ export function CollectionForm({
       )}
       {amounts && (
         <Card>
-          <DetailList details={listAmountDetails(amounts)} />
+          <AmountList amounts={amounts} />
         </Card>
       )}
     </ScrollScreen>

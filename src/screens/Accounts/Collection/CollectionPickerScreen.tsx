@@ -57,6 +57,7 @@ export function CollectionPickerScreen({
           >
             <BillingAppointmentRow
               appointment={item}
+              isInDayList
               onPress={() =>
                 navigation.replace('CollectPayment', { appointmentId: item.id })
               }

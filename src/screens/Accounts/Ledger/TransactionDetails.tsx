@@ -7,13 +7,10 @@ import { Notice } from '../../../components/common/Notice';
 import type { TransactionView } from '../../../services/api';
 import { layout } from '../../../styles/layout';
 import { colors, radii, spacing } from '../../../styles/theme';
+import { AmountList } from '../components/AmountList';
 import { DetailList } from '../components/DetailList';
 import { RefundButton } from '../Receipt/RefundButton';
-import {
-  describeRefund,
-  listAmountDetails,
-  listTransactionDetails,
-} from '../transactionDisplay';
+import { describeRefund, listTransactionDetails } from '../transactionDisplay';
 
 export function TransactionDetails({
   transaction,
@@ -29,7 +26,7 @@ export function TransactionDetails({
       <DetailList details={listTransactionDetails(transaction)} />
       {kind !== 'payout' && (
         <View style={styles.amounts}>
-          <DetailList details={listAmountDetails(transaction)} />
+          <AmountList amounts={transaction} />
         </View>
       )}
       <Notice tone="neutral" message={describeRefund(transaction)} />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
@@ -6,7 +5,8 @@ import { Avatar } from '../../../components/common/Avatar';
 import type { IconName } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import type { TransactionKind, TransactionView } from '../../../services/api';
-import { formatDateTime } from '../../../shared/utils/dates';
+import { t } from '../../../shared/i18n';
+import { formatDateTime, formatInstant } from '../../../shared/utils/dates';
 import { formatAmount, formatPaise } from '../../../shared/utils/money';
 import { joinDetails } from '../../../shared/utils/text';
 import { layout } from '../../../styles/layout';
@@ -25,19 +25,29 @@ interface TransactionRowProps {
   onToggle(): void;
 }
 
+function describeTimeAndMethod({ kind, method, occurredAt }: TransactionView) {
+  const methodName = t(`billing.methods.${method}`);
+  switch (kind) {
+    case 'payout':
+      return formatDateTime(occurredAt);
+    case 'refund':
+      return joinDetails(
+        formatInstant(occurredAt, 'd MMM'),
+        t('billing.ledger.refundMethod', { method: methodName }),
+      );
+    default:
+      return joinDetails(formatDateTime(occurredAt), methodName);
+  }
+}
+
 export function TransactionRow({
   transaction,
   isExpanded,
   onToggle,
 }: TransactionRowProps) {
-  const { t } = useTranslation();
   const { kind, method, totalPaise } = transaction;
   const isRefund = kind === 'refund';
   const isPayout = kind === 'payout';
-  const methodName = t(`billing.methods.${method}`);
-  const methodText = isRefund
-    ? t('billing.ledger.refundMethod', { method: methodName })
-    : methodName;
 
   return (
     <>
@@ -69,10 +79,7 @@ export function TransactionRow({
               color="textSecondary"
               style={layout.fill}
             >
-              {joinDetails(
-                formatDateTime(transaction.occurredAt),
-                !isPayout && methodText,
-              )}
+              {describeTimeAndMethod(transaction)}
             </AppText>
             <AppText
               variant="chip"

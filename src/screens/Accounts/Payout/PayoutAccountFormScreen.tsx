@@ -7,12 +7,12 @@ import { buildNextKeyProps } from '../../../components/common/inputPresets';
 import { Notice } from '../../../components/common/Notice';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useToast } from '../../../contexts/ToastContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSavePayoutAccountMutation } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
-import { SubmitFooter } from '../components/SubmitFooter';
 import { CODE_ERROR_FIELDS, FormCodeField } from './FormCodeField';
 import { payoutAccountSchema } from './payoutSchemas';
 

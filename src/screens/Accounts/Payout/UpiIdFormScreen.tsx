@@ -6,12 +6,12 @@ import { AppText } from '../../../components/common/AppText';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useToast } from '../../../contexts/ToastContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSaveUpiIdMutation } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
-import { SubmitFooter } from '../components/SubmitFooter';
 import { CODE_ERROR_FIELDS, FormCodeField } from './FormCodeField';
 import { createUpiIdSchema } from './payoutSchemas';
 

@@ -19,11 +19,12 @@ import { formatPaise } from '../../../shared/utils/money';
 import { joinDetails } from '../../../shared/utils/text';
 import { layout } from '../../../styles/layout';
 import { spacing } from '../../../styles/theme';
+import { AmountList } from '../components/AmountList';
 import { DetailList } from '../components/DetailList';
 import { HeadlineAmount } from '../components/HeadlineAmount';
 import {
   describeRefund,
-  listAmountDetails,
+  isRefundable,
   listTransactionDetails,
 } from '../transactionDisplay';
 import { RefundButton } from './RefundButton';
@@ -60,6 +61,7 @@ export function ReceiptView({
   const { payments } = bill;
   const payment =
     payments.find(({ id }) => id === paymentId) ??
+    payments.find(isRefundable) ??
     payments.find(({ refundedAt }) => refundedAt === null) ??
     payments[0];
 
@@ -134,7 +136,7 @@ export function ReceiptView({
         <DetailList details={listTransactionDetails(payment)} />
       </Card>
       <Card>
-        <DetailList details={listAmountDetails(payment)} />
+        <AmountList amounts={payment} />
       </Card>
       <RefundButton payment={payment} />
     </ScrollScreen>

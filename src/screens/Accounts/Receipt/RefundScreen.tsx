@@ -9,6 +9,7 @@ import { Card } from '../../../components/common/Card';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useToast } from '../../../contexts/ToastContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -18,7 +19,6 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { formatPaise } from '../../../shared/utils/money';
 import { createRequiredField } from '../../../shared/validation/fields';
 import { DetailList } from '../components/DetailList';
-import { SubmitFooter } from '../components/SubmitFooter';
 import { listTransactionDetails } from '../transactionDisplay';
 
 const refundSchema = z.object({

@@ -8,7 +8,6 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Section } from '../../../components/common/Section';
 import type { MethodTotals, PersonTotals } from '../../../services/api';
 import { formatPaise } from '../../../shared/utils/money';
-import { joinDetails } from '../../../shared/utils/text';
 import { METHOD_ICONS } from '../transactionDisplay';
 
 interface TotalsRowProps {
@@ -19,16 +18,18 @@ interface TotalsRowProps {
 
 function TotalsRow({ title, leading, totals }: TotalsRowProps) {
   const { t } = useTranslation();
+  const paymentText = t('billing.breakdown.paymentCount', {
+    count: totals.paymentCount,
+  });
+  const refundText = t('billing.breakdown.refunded', {
+    amount: formatPaise(totals.refundPaise),
+  });
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(
-        t('billing.breakdown.paymentCount', { count: totals.paymentCount }),
-        totals.refundPaise > 0 &&
-          t('billing.breakdown.refunded', {
-            amount: formatPaise(totals.refundPaise),
-          }),
-      )}
+      subtitle={
+        totals.refundPaise > 0 ? `${paymentText}\n${refundText}` : paymentText
+      }
       leading={leading}
       trailing={
         <AppText variant="title" isTabular>

@@ -5,7 +5,7 @@ import { BarChart } from 'react-native-gifted-charts';
 
 import { AppText } from '../../../components/common/AppText';
 import { formatPaise } from '../../../shared/utils/money';
-import { colors, spacing } from '../../../styles/theme';
+import { colors } from '../../../styles/theme';
 import { type ChartBar, getGrossPaise } from '../chartBars';
 
 export const CHART_HEIGHT = 124;
@@ -14,7 +14,7 @@ export const SERIES_COLORS = {
   online: colors.primaryLight,
 };
 
-const PLOT_HEIGHT = 96;
+const PLOT_HEIGHT = 100;
 const BAR_WIDTH_RATIO = 0.66;
 const LABEL_WIDTH = 48;
 
@@ -39,6 +39,7 @@ export function CollectionsChart({ bars }: { bars: ChartBar[] }) {
   const maxPaise = Math.max(0, ...bars.map(getGrossPaise));
   const columnWidth = width / bars.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  const gapWidth = columnWidth - barWidth;
   const description =
     maxPaise === 0
       ? t('billing.summary.emptyChart')
@@ -55,7 +56,7 @@ export function CollectionsChart({ bars }: { bars: ChartBar[] }) {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.chart}
     >
-      <View style={styles.plot}>
+      <View style={[styles.plot, { paddingLeft: gapWidth / 2 }]}>
         {maxPaise === 0 && (
           <AppText color="textSecondary" isCentered style={styles.emptyText}>
             {description}
@@ -70,8 +71,8 @@ export function CollectionsChart({ bars }: { bars: ChartBar[] }) {
             height={PLOT_HEIGHT}
             maxValue={maxPaise}
             barWidth={barWidth}
-            spacing={columnWidth - barWidth}
-            initialSpacing={(columnWidth - barWidth) / 2}
+            spacing={gapWidth}
+            initialSpacing={0}
             endSpacing={0}
             yAxisExtraHeight={0}
             yAxisLabelWidth={0}
@@ -111,7 +112,7 @@ export function CollectionsChart({ bars }: { bars: ChartBar[] }) {
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT },
   plot: {
-    height: PLOT_HEIGHT + spacing.xs,
+    height: PLOT_HEIGHT + 1,
     overflow: 'hidden',
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

@@ -71,6 +71,6 @@ export function PagedCardList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, paddingTop: spacing.sm },
+  content: { padding: spacing.lg, paddingTop: spacing.md },
   indicator: { padding: spacing.lg },
 });
