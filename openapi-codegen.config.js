@@ -10,6 +10,7 @@ module.exports = {
   filterEndpoints: (_name, { path }) => !path.startsWith('/platform/'),
   // POSTs that are safe to repeat, and that screens read like GETs.
   endpointOverrides: [
+    { pattern: 'previewBulkSlots', type: 'query' },
     { pattern: 'searchPatients', type: 'query' },
     { pattern: 'startEnrolment', type: 'query' },
   ],

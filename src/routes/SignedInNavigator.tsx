@@ -24,11 +24,17 @@ export function SignedInNavigator() {
   if (memberQuery.data === undefined) {
     return <MemberLoadingScreen query={memberQuery} />;
   }
+  // Only the member who registered the clinic starts without a name.
+  const { name, role } = memberQuery.data;
+  const isNewOwner = role === 'admin' && name === '';
   return (
     <CurrentMemberContext value={memberQuery.data}>
       <OverlayProvider>
         <FeedSubscriber />
-        <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Navigator
+          initialRouteName={isNewOwner ? 'ClinicSetup' : 'Tabs'}
+          screenOptions={stackOptions}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {accountScreens}
           {billingScreens}

@@ -62,3 +62,9 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 export function countElapsedMinutes(start: Instant, nowMs: number): number {
   return Math.max(0, Math.floor((nowMs - toEpochMs(start)) / MINUTE_MS));
 }
+
+/** Each date from `startDate` to `endDate`, both included. */
+export function listDates(startDate: string, endDate: string): string[] {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_, index) => shiftDate(startDate, index));
+}

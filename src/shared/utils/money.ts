@@ -1,7 +1,12 @@
+/** "184670" gives "1,84,670". */
+export function groupDigits(digits: string): string {
+  return digits.replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+}
+
 /** "1,84,670.00": Indian digit grouping, without sign or symbol. */
 export function formatAmount(paise: number): string {
   const digits = String(Math.abs(paise)).padStart(3, '0');
-  const rupees = digits.slice(0, -2).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+  const rupees = groupDigits(digits.slice(0, -2));
   return `${rupees}.${digits.slice(-2)}`;
 }
 

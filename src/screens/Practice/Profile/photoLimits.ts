@@ -1,0 +1,1 @@
+export const MAX_PHOTO_COUNT = 10;

@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardSegment } from '../../../components/common/Card';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { layout } from '../../../styles/layout';
+import { spacing } from '../../../styles/theme';
+
+interface CardListProps<Item> {
+  items: Item[];
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  renderRow(item: Item): ReactNode;
+  onRefresh(): Promise<unknown>;
+}
+
+/** A virtualised list that looks like one card. */
+export function CardList<Item extends { id: string }>({
+  items,
+  header,
+  renderRow,
+  onRefresh,
+}: CardListProps<Item>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+          {renderRow(item)}
+        </CardSegment>
+      )}
+      ListHeaderComponent={
+        <View style={header ? styles.header : styles.spacer}>{header}</View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={layout.list}
+      {...usePullToRefresh(onRefresh)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    gap: spacing.md,
+  },
+  spacer: { height: spacing.lg },
+});
