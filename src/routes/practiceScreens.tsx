@@ -2,6 +2,7 @@ import { DepartmentsScreen } from '../screens/Practice/Departments/DepartmentsSc
 import { DoctorDeactivationScreen } from '../screens/Practice/Doctors/DoctorDeactivationScreen';
 import { DoctorFormScreen } from '../screens/Practice/Doctors/DoctorFormScreen';
 import { DoctorsScreen } from '../screens/Practice/Doctors/DoctorsScreen';
+import { ClinicPhotosScreen } from '../screens/Practice/Photos/ClinicPhotosScreen';
 import { ClinicProfileScreen } from '../screens/Practice/Profile/ClinicProfileScreen';
 import { GstRateScreen } from '../screens/Practice/Profile/GstRateScreen';
 import { QrCodesScreen } from '../screens/Practice/QrCodes/QrCodesScreen';
@@ -15,6 +16,7 @@ export const practiceScreens = (
   <Stack.Group>
     <Stack.Screen name="ClinicSetup" component={ClinicSetupScreen} />
     <Stack.Screen name="ClinicProfile" component={ClinicProfileScreen} />
+    <Stack.Screen name="ClinicPhotos" component={ClinicPhotosScreen} />
     <Stack.Screen name="GstRate" component={GstRateScreen} />
     <Stack.Screen name="Doctors" component={DoctorsScreen} />
     <Stack.Screen name="DoctorForm" component={DoctorFormScreen} />

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { FormTextField } from '../../../components/common/FormTextField';
 import { Sheet } from '../../../components/common/Sheet';
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useToast } from '../../../contexts/ToastContext';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import {
@@ -14,7 +15,6 @@ import {
 } from '../../../services/api';
 import { t } from '../../../shared/i18n';
 import { createRequiredField } from '../../../shared/validation/fields';
-import { SubmitButton } from '../components/SubmitButton';
 
 interface DepartmentFormProps {
   /** Without it, the sheet creates a department. */
@@ -64,7 +64,7 @@ function DepartmentForm({ department, onSaved, onClose }: DepartmentFormProps) {
         returnKeyType="done"
         onSubmitEditing={submission.submitForm}
       />
-      <SubmitButton label={t('common.save')} submission={submission} />
+      <SubmitFooter label={t('common.save')} submission={submission} />
     </>
   );
 }

@@ -10,22 +10,20 @@ import { Notice } from '../../../components/common/Notice';
 import { QueryView } from '../../../components/common/QueryView';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
-import { useConfirmation } from '../../../contexts/ConfirmationContext';
 import { useDoctors } from '../../../hooks/useDoctors';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useRequestAction } from '../../../hooks/useRequestAction';
 import {
   type DepartmentView,
   useDeleteDepartmentMutation,
   useListDepartmentsQuery,
 } from '../../../services/api';
 import { CardList } from '../components/CardList';
-import { useRequestToast } from '../useRequestToast';
 import { DepartmentSheet } from './DepartmentSheet';
 
 export function DepartmentsScreen() {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const reportRequest = useRequestToast();
+  const runAction = useRequestAction();
   const isOffline = useIsOffline();
   const doctors = useDoctors();
   const departmentsQuery = useListDepartmentsQuery();
@@ -40,18 +38,16 @@ export function DepartmentsScreen() {
 
   async function confirmDeletion({ id, name }: DepartmentView) {
     setOpenedDepartment(null);
-    const isConfirmed = await requestConfirmation({
-      title: t('practice.departments.deleteTitle', { name }),
-      message: t('practice.departments.deleteMessage'),
-      confirmLabel: t('practice.departments.deleteConfirm'),
-      isDestructive: true,
+    await runAction({
+      confirmation: {
+        title: t('practice.departments.deleteTitle', { name }),
+        message: t('practice.departments.deleteMessage'),
+        confirmLabel: t('practice.departments.deleteConfirm'),
+        isDestructive: true,
+      },
+      sendRequest: () => deleteDepartment({ departmentId: id }).unwrap(),
+      successMessage: t('practice.departments.deleted', { name }),
     });
-    if (isConfirmed) {
-      await reportRequest(
-        deleteDepartment({ departmentId: id }),
-        t('practice.departments.deleted', { name }),
-      );
-    }
   }
 
   return (

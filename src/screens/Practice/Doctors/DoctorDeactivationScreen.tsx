@@ -7,6 +7,7 @@ import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { Section } from '../../../components/common/Section';
 import { useDoctors } from '../../../hooks/useDoctors';
+import { useRequestAction } from '../../../hooks/useRequestAction';
 import {
   useDeactivateDoctorMutation,
   useListUpcomingAppointmentsQuery,
@@ -15,7 +16,6 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { BookingRow } from '../components/BookingRow';
 import { CardList } from '../components/CardList';
 import { ListFooter } from '../components/ListFooter';
-import { useRequestToast } from '../useRequestToast';
 
 /** Lists the doctor's upcoming bookings, before the deactivation and after it. */
 export function DoctorDeactivationScreen({
@@ -24,7 +24,7 @@ export function DoctorDeactivationScreen({
 }: ScreenProps<'DoctorDeactivation'>) {
   const { doctorId } = route.params;
   const { t } = useTranslation();
-  const reportRequest = useRequestToast();
+  const runAction = useRequestAction();
   const doctors = useDoctors();
   const bookingsQuery = useListUpcomingAppointmentsQuery({ doctorId });
   const [deactivateDoctor, { isLoading }] = useDeactivateDoctorMutation();
@@ -34,13 +34,15 @@ export function DoctorDeactivationScreen({
     isActive && doctors.filter(({ active }) => active).length === 1;
 
   async function applyDeactivation(bookingCount: number) {
-    const isDeactivated = await reportRequest(
-      deactivateDoctor({ doctorId }),
-      t('practice.doctors.deactivated', { name: doctor?.name }),
-    );
-    if (isDeactivated && bookingCount === 0) {
-      navigation.popTo('Doctors');
-    }
+    await runAction({
+      async sendRequest() {
+        await deactivateDoctor({ doctorId }).unwrap();
+        if (bookingCount === 0) {
+          navigation.popTo('Doctors');
+        }
+      },
+      successMessage: t('practice.doctors.deactivated', { name: doctor?.name }),
+    });
   }
 
   return (

@@ -12,6 +12,7 @@ import {
 import { Notice } from '../../../components/common/Notice';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useToast } from '../../../contexts/ToastContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -26,7 +27,6 @@ import {
 import type { ScreenProps } from '../../../shared/navigation';
 import { formatAmount } from '../../../shared/utils/money';
 import { QueryScreen } from '../components/QueryScreen';
-import { SubmitButton } from '../components/SubmitButton';
 import { ActivationButtons } from './components/ActivationButtons';
 import { DepartmentField } from './components/DepartmentField';
 import { LoginField } from './components/LoginField';
@@ -96,7 +96,7 @@ function DoctorForm(props: DoctorFormProps) {
   return (
     <ScrollScreen
       header={header}
-      footer={<SubmitButton label={t('common.save')} submission={submission} />}
+      footer={<SubmitFooter label={t('common.save')} submission={submission} />}
     >
       {doctor?.active === false && (
         <Notice tone="warning" message={t('practice.doctors.isInactive')} />

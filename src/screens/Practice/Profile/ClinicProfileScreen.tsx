@@ -6,6 +6,7 @@ import { buildNextKeyProps } from '../../../components/common/inputPresets';
 import { Notice } from '../../../components/common/Notice';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useToast } from '../../../contexts/ToastContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -19,7 +20,6 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { formatPhone } from '../../../shared/utils/phone';
 import { FieldRow } from '../components/FieldRow';
 import { QueryScreen } from '../components/QueryScreen';
-import { SubmitButton } from '../components/SubmitButton';
 import { ProfileLinks } from './ProfileLinks';
 import { profileSchema } from './profileSchema';
 
@@ -67,7 +67,7 @@ function ProfileForm({ clinic, navigation, route }: ProfileFormProps) {
           {willHideClinic && (
             <Notice tone="warning" message={t('practice.profile.willHide')} />
           )}
-          <SubmitButton label={t('common.save')} submission={submission} />
+          <SubmitFooter label={t('common.save')} submission={submission} />
         </>
       }
     >
@@ -129,8 +129,9 @@ function ProfileForm({ clinic, navigation, route }: ProfileFormProps) {
 }
 
 export function ClinicProfileScreen(props: ScreenProps<'ClinicProfile'>) {
+  const clinicQuery = useGetClinicQuery();
   return (
-    <QueryScreen header={header} query={useGetClinicQuery()}>
+    <QueryScreen header={header} query={clinicQuery}>
       {clinic => <ProfileForm {...props} clinic={clinic} />}
     </QueryScreen>
   );

@@ -11,6 +11,7 @@ import { Notice } from '../../../components/common/Notice';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
 import { Section } from '../../../components/common/Section';
+import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useToast } from '../../../contexts/ToastContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -22,7 +23,6 @@ import {
 } from '../../../services/api';
 import { t } from '../../../shared/i18n';
 import { QueryScreen } from '../components/QueryScreen';
-import { SubmitButton } from '../components/SubmitButton';
 import { GstExample } from './GstExample';
 import { formatRate, parseRate } from './gstRate';
 
@@ -88,7 +88,7 @@ function GstRateForm({ clinic }: { clinic: ClinicView }) {
     <ScrollScreen
       header={header}
       footer={
-        <SubmitButton
+        <SubmitFooter
           label={t('practice.gst.confirm')}
           submission={submission}
         />
@@ -137,8 +137,9 @@ function GstRateForm({ clinic }: { clinic: ClinicView }) {
 }
 
 export function GstRateScreen() {
+  const clinicQuery = useGetClinicQuery();
   return (
-    <QueryScreen header={header} query={useGetClinicQuery()}>
+    <QueryScreen header={header} query={clinicQuery}>
       {clinic => <GstRateForm clinic={clinic} />}
     </QueryScreen>
   );

@@ -10,7 +10,7 @@ import {
 } from '../../../services/api';
 import { joinDetails } from '../../../shared/utils/text';
 import { formatRate } from './gstRate';
-import { MAX_PHOTO_COUNT } from './photoLimits';
+import { MAX_PHOTO_COUNT } from '../Photos/photoLimits';
 
 /** The parts of the profile that have screens of their own. */
 export function ProfileLinks({ clinic }: { clinic: ClinicView }) {

@@ -89,7 +89,7 @@ function DoctorDay({ doctor, date }: { doctor: Doctor; date: string }) {
 export function SlotsScreen() {
   const { t } = useTranslation();
   const [date, setDate] = useState(useToday());
-  const [pickedDoctorId, setPickedDoctorId] = useState<string>();
+  const [pickedDoctorId, setPickedDoctorId] = useState<string | null>(null);
   const doctorsQuery = useListDoctorsQuery();
   const doctors = useDoctors().filter(({ active }) => active);
   const doctor = doctors.find(({ id }) => id === pickedDoctorId) ?? doctors[0];

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../hooks/useServerClock';
 import { countDaysBetween, formatDate } from '../../../shared/utils/dates';
 import { spacing } from '../../../styles/theme';
-import { MAX_PHOTO_COUNT } from '../Profile/photoLimits';
+import { MAX_PHOTO_COUNT } from '../Photos/photoLimits';
 import type { PracticeOverview } from '../usePracticeOverview';
 import { Tile } from './Tile';
 

@@ -1,5 +1,9 @@
 import { listDates, toIstDate } from '../../../shared/utils/dates';
-import { generatedApi, type SlotView } from '../generated/endpoints';
+import {
+  type ClinicPhotoView,
+  generatedApi,
+  type SlotView,
+} from '../generated/endpoints';
 import { OFFLINE_RETENTION_SECONDS } from './retention';
 
 const PHOTOS_TAG = { type: 'Clinic', id: 'photos' } as const;
@@ -29,6 +33,20 @@ export function updateCachedSlot(slot: SlotView) {
     { doctorId: slot.doctorId, date: toIstDate(slot.startsAt) },
     day => {
       day.items = day.items.map(item => (item.id === slot.id ? slot : item));
+    },
+  );
+}
+
+/** A refetch may have listed `photo` already, if the response to an earlier attempt was lost. */
+export function appendCachedPhoto(photo: ClinicPhotoView) {
+  return generatedApi.util.updateQueryData(
+    'listClinicPhotos',
+    undefined,
+    photos => {
+      photos.items = [
+        ...photos.items.filter(({ id }) => id !== photo.id),
+        photo,
+      ];
     },
   );
 }

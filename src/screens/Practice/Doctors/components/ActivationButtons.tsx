@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/common/Button';
+import { useRequestAction } from '../../../../hooks/useRequestAction';
 import {
   type DoctorView,
   useReactivateDoctorMutation,
 } from '../../../../services/api';
-import { useRequestToast } from '../../useRequestToast';
 
 export function ActivationButtons({ doctor }: { doctor: DoctorView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const reportRequest = useRequestToast();
+  const runAction = useRequestAction();
   const [reactivateDoctor, { isLoading }] = useReactivateDoctorMutation();
   const { id: doctorId, name } = doctor;
   const openDeactivation = () =>
@@ -33,10 +33,10 @@ export function ActivationButtons({ doctor }: { doctor: DoctorView }) {
         label={t('practice.doctors.reactivate')}
         isBusy={isLoading}
         onPress={() =>
-          reportRequest(
-            reactivateDoctor({ doctorId }),
-            t('practice.doctors.reactivated', { name }),
-          )
+          runAction({
+            sendRequest: () => reactivateDoctor({ doctorId }).unwrap(),
+            successMessage: t('practice.doctors.reactivated', { name }),
+          })
         }
       />
       <Button

@@ -4,17 +4,16 @@ import { z } from 'zod';
 
 import { Card } from '../../../../components/common/Card';
 import { FormTextField } from '../../../../components/common/FormTextField';
+import { ownNameInput } from '../../../../components/common/inputPresets';
+import { SubmitFooter } from '../../../../components/common/SubmitFooter';
 import { useToast } from '../../../../contexts/ToastContext';
 import { useDiscardGuard } from '../../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../../hooks/useFormSubmit';
 import { useUpdateCurrentMemberMutation } from '../../../../services/api';
 import { t } from '../../../../shared/i18n';
-import { createRequiredField } from '../../../../shared/validation/fields';
-import { SubmitButton } from '../../components/SubmitButton';
+import { memberNameField } from '../../../../shared/validation/account';
 
-const schema = z.object({
-  name: createRequiredField(t('practice.setup.memberName.required')),
-});
+const schema = z.object({ name: memberNameField });
 
 export function MemberNameCard() {
   const showToast = useToast();
@@ -37,12 +36,11 @@ export function MemberNameCard() {
         name="name"
         label={t('practice.setup.memberName.label')}
         hint={t('practice.setup.memberName.hint')}
-        autoComplete="name"
-        autoCapitalize="words"
+        {...ownNameInput}
         returnKeyType="done"
         onSubmitEditing={submission.submitForm}
       />
-      <SubmitButton
+      <SubmitFooter
         label={t('practice.setup.memberName.save')}
         submission={submission}
       />

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/common/AppText';
 import { Chip } from '../../../../components/common/Chip';
+import { ProgressBar } from '../../../../components/common/ProgressBar';
 import type { ClinicStatus, SetupChecklist } from '../../../../services/api';
-import { colors, radii, spacing, type Tone } from '../../../../styles/theme';
+import { spacing, type Tone } from '../../../../styles/theme';
 import { SETUP_ITEMS } from '../setupItems';
 
 const STATUS_TONES: Record<ClinicStatus, Tone> = {
@@ -18,7 +19,6 @@ export function SetupProgress({ checklist }: { checklist: SetupChecklist }) {
   const { status, missingItems } = checklist;
   const totalCount = SETUP_ITEMS.length;
   const doneCount = totalCount - missingItems.length;
-  const backgroundColor = status === 'live' ? colors.primary : colors.accent;
   return (
     <>
       <View style={styles.heading}>
@@ -30,14 +30,11 @@ export function SetupProgress({ checklist }: { checklist: SetupChecklist }) {
           tone={STATUS_TONES[status]}
         />
       </View>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.fill,
-            { width: `${(100 * doneCount) / totalCount}%`, backgroundColor },
-          ]}
-        />
-      </View>
+      <ProgressBar
+        label={t('practice.setup.title')}
+        fraction={doneCount / totalCount}
+        color={status === 'live' ? 'primary' : 'accent'}
+      />
       <AppText variant="secondary" color="textSecondary">
         {status === 'draft'
           ? t('practice.setup.remaining', { count: missingItems.length })
@@ -55,6 +52,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  track: { borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
-  fill: { height: 6, borderRadius: radii.pill },
 });
