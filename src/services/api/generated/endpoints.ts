@@ -624,7 +624,7 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.bulkSlotRequest,
       }),
     }),
-    previewBulkSlots: build.mutation<
+    previewBulkSlots: build.query<
       PreviewBulkSlotsApiResponse,
       PreviewBulkSlotsApiArg
     >({
@@ -1980,7 +1980,8 @@ export const {
   useListSlotsQuery,
   useLazyListSlotsQuery,
   useApplyBulkSlotsMutation,
-  usePreviewBulkSlotsMutation,
+  usePreviewBulkSlotsQuery,
+  useLazyPreviewBulkSlotsQuery,
   useCreateExtraSlotMutation,
   useGetSlotSummaryQuery,
   useLazyGetSlotSummaryQuery,
