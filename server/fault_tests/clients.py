@@ -47,8 +47,8 @@ class ClinicClient:
                 if response.status_code not in (502, 503):
                     assert response.status_code in (200, 201, 409), response.text
                     return response
-            except (requests.ConnectionError, requests.exceptions.ChunkedEncodingError):
-                pass
+            except requests.RequestException:
+                pass  # The outcome is unknown, so the request is repeated.
             self.retry_count += 1
             time.sleep(RETRY_DELAY_SECONDS)
         raise TimeoutError(f"{method} {path} failed for {RETRY_TIMEOUT_SECONDS} s")
