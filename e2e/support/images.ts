@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import { findButton } from './fixtures';
+
+export const MEGABYTE = 1024 * 1024;
+
+/** A JPEG of grey noise, about 1 MB for each million pixels. */
+export async function generateJpeg(page: Page, width: number, height: number) {
+  const dataUri = await page.evaluate(
+    size => {
+      const canvas = Object.assign(document.createElement('canvas'), size);
+      const pixels = new ImageData(size.width, size.height);
+      for (let offset = 0; offset < pixels.data.length; offset += 4) {
+        pixels.data.fill(Math.random() * 256, offset, offset + 3);
+        pixels.data[offset + 3] = 255;
+      }
+      const context = canvas.getContext('2d')!;
+      context.putImageData(pixels, 0, 0);
+      return canvas.toDataURL('image/jpeg', 0.95);
+    },
+    { width, height },
+  );
+  return Buffer.from(dataUri.split(',')[1]!, 'base64');
+}
+
+/** Answers the file dialog that `buttonName` opens. Each file is named `.jpg`. */
+export async function chooseImages(
+  page: Page,
+  buttonName: string,
+  ...buffers: Buffer[]
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await findButton(page, buttonName).click();
+  await (
+    await chooser
+  ).setFiles(
+    buffers.map((buffer, index) => ({
+      name: `scan-${index}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer,
+    })),
+  );
+}
+
+/** Limits the page to 50 kB a second upstream. */
+export async function throttleUploads(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 50_000,
+  });
+}

@@ -1,0 +1,23 @@
+import type { Page } from '@playwright/test';
+
+import { findButton, findField } from './fixtures';
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+/** Finds the patient from the Patients tab. The defaults match `addAppointment`'s. */
+export async function openRecord(
+  page: Page,
+  name = 'Asha Kulkarni',
+  phone = '9822012345',
+) {
+  await openTab(page, 'Patients');
+  await findField(page, 'Search by mobile number').fill(phone);
+  await findButton(page, new RegExp(`^${name}.*(Female|Male)`)).click();
+}
+
+export async function openAuditLog(page: Page) {
+  await openTab(page, 'Practice');
+  await findButton(page, /^Audit log/).click();
+}

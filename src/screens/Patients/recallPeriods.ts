@@ -1,0 +1,18 @@
+import { UTCDate } from '@date-fns/utc';
+import { add } from 'date-fns/add';
+import { format } from 'date-fns/format';
+
+const DURATIONS = {
+  week: { weeks: 1 },
+  month: { months: 1 },
+  quarter: { months: 3 },
+};
+
+export type RecallPeriod = keyof typeof DURATIONS;
+
+export const RECALL_PERIODS = Object.keys(DURATIONS) as RecallPeriod[];
+
+/** A month after 31 January is the last day of February. */
+export function calculateDueDate(today: string, period: RecallPeriod): string {
+  return format(add(new UTCDate(today), DURATIONS[period]), 'yyyy-MM-dd');
+}
