@@ -49,6 +49,13 @@ async function openLongNamedRecord(page: Page, clinic: TestClinic) {
   await openRecord(page, LONG_NAME);
 }
 
+/** Dr Rao's current patient, who has reports. */
+async function openSeededRecord(page: Page) {
+  await page.getByRole('radio', { name: 'Dr Rao' }).click();
+  await findButton(page, /Dr Rao.*In consultation/).click();
+  await findButton(page, 'Open record').click();
+}
+
 test('patients', async ({ page }) => {
   await openSeededClinic(page, 'frontdesk');
   await openTab(page, 'Patients');
@@ -96,7 +103,7 @@ test('patients, empty', async ({ page, clinic }) => {
 
 test('record', async ({ page }) => {
   await openSeededClinic(page, 'admin');
-  await openRecord(page, 'Asha Kulkarni', '9822054321');
+  await openSeededRecord(page);
   const thumbnail = findButton(page, /, (Shared|Private)$/).first();
   await expect(thumbnail.locator('img')).toBeAttached();
   await captureScreen(page, 'record', WITH_TABLET);
@@ -174,7 +181,7 @@ test('attach report, camera denied', async ({ page, clinic }) => {
 test('report viewer, failure', async ({ page }) => {
   await failRequests(page, '**/reports/*/image');
   await openSeededClinic(page, 'frontdesk');
-  await openRecord(page, 'Asha Kulkarni', '9822054321');
+  await openSeededRecord(page);
   await findButton(page, /, (Shared|Private)$/)
     .first()
     .click();
