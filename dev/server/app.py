@@ -12,6 +12,7 @@ def create_dev_app() -> Application:
     environment = DevEnvironment()
     if environment.dev_clock_offset_seconds:
         time_machine.travel(time.time() + environment.dev_clock_offset_seconds).start()
+        time.time()  # The shifted clock starts to tick at its first reading.
     settings = build_settings(environment)
     mailer = FileMailer(environment.mail_directory)
     return create_app(settings, mailer, MediaStorage(settings.media_url))
