@@ -50,6 +50,28 @@ class Appointment(IdempotentRow, Model):
         ),
         Index("uq_appointment_token", "doctor_id", "service_date", "token", unique=True),
         Index(None, "clinic_id", "service_date"),
+        Index(
+            "ix_appointment_waiting",
+            "doctor_id",
+            "service_date",
+            "queued_at",
+            "token",
+            postgresql_where=text("status = 'checked_in'"),
+        ),
+        Index(
+            "ix_appointment_unpaid",
+            "clinic_id",
+            "service_date",
+            postgresql_where=text("unrefunded_payment_count = 0"),
+        ),
+        Index(
+            "ix_appointment_refund_due",
+            "clinic_id",
+            postgresql_where=text(
+                "unrefunded_payment_count > 1"
+                " OR (unrefunded_payment_count > 0 AND status = 'cancelled')"
+            ),
+        ),
     )
 
     slot_id: Mapped[UUID] = mapped_column(ForeignKey("slot.id"))

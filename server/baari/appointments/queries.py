@@ -3,17 +3,20 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select, tuple_
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, case, func, literal_column, select, tuple_
 from sqlalchemy.orm import aliased
 
 from baari.appointments.models import IS_REFUND_DUE, Appointment, AppointmentStatus
 from baari.appointments.schemas import AppointmentView
 from baari.auth.sessions import Actor
-from baari.core.database import db
+from baari.core.database import fetch_dicts
 from baari.core.errors import NotFoundError
 from baari.doctors.models import Doctor
 from baari.doctors.scope import build_doctor_filter
 from baari.patients.models import Patient
+
+view_list_adapter = TypeAdapter(list[AppointmentView])
 
 Waiting = aliased(Appointment)
 
@@ -25,7 +28,8 @@ QUEUE_POSITION = case(
         .where(
             Waiting.doctor_id == Appointment.doctor_id,
             Waiting.service_date == Appointment.service_date,
-            Waiting.status == AppointmentStatus.CHECKED_IN,
+            # Not a parameter, so that the prepared statement's plan can use the partial index.
+            Waiting.status == literal_column(f"'{AppointmentStatus.CHECKED_IN}'"),
             tuple_(Waiting.queued_at, Waiting.token)
             <= tuple_(Appointment.queued_at, Appointment.token),
         )
@@ -68,8 +72,7 @@ def build_visibility_filter(actor: Actor) -> ColumnElement[bool]:
 
 
 def list_views(*conditions: ColumnElement[bool]) -> list[AppointmentView]:
-    rows = db.session.execute(SELECT_VIEWS.where(*conditions))
-    return [AppointmentView.model_validate(row._asdict()) for row in rows]
+    return view_list_adapter.validate_python(fetch_dicts(SELECT_VIEWS.where(*conditions)))
 
 
 def get_view(appointment_id: UUID, *conditions: ColumnElement[bool]) -> AppointmentView:

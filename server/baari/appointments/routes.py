@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response, jsonify
 
 from baari.appointments import booking, queries, rescheduling, transitions, waiting_queue
 from baari.appointments.models import AppointmentSource
@@ -24,8 +25,9 @@ blueprint = APIBlueprint("appointments", __name__, url_prefix="/appointments")
 @require_permission(Permission.RUN_CONSULTATIONS)
 @blueprint.input(AppointmentQuery, location="query", arg_name="query")
 @blueprint.output(AppointmentList)
-def list_appointments(query: AppointmentQuery) -> AppointmentList:
-    return AppointmentList(items=queries.list_day(get_actor(), query.date))
+def list_appointments(query: AppointmentQuery) -> Response:
+    # `jsonify` encodes the model in one pass; APIFlask would first convert it to dicts.
+    return jsonify(AppointmentList(items=queries.list_day(get_actor(), query.date)))
 
 
 @blueprint.post("")

@@ -76,7 +76,8 @@ def fetch_subtotals(clinic_id: UUID, bounds: Bounds, interval: timedelta) -> lis
         .join(Appointment, Appointment.id == Transaction.appointment_id)
         .join(Doctor, Doctor.id == Appointment.doctor_id)
         .outerjoin(StaffMember, StaffMember.id == Transaction.staff_id)
-        .where(build_period_filter(clinic_id, bounds))
+        # The second condition keeps the join from scanning other clinics' appointments.
+        .where(build_period_filter(clinic_id, bounds), Appointment.clinic_id == clinic_id)
         .group_by(*dimensions)
     )
     return [Subtotal._make(row) for row in rows]

@@ -1,7 +1,8 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
 
 from baari.appointments.models import Appointment
 from baari.appointments.patient_scope import build_patient_filter
@@ -28,22 +29,31 @@ def search_patients(actor: Actor, e164_phone: str) -> Sequence[Patient]:
 
 def list_recent_patients(actor: Actor) -> list[RecentPatient]:
     """Return the patients who checked in last, within RECENT_PERIOD."""
+    is_visible_check_in = build_visibility_filter(actor) & Appointment.checked_in_at.is_not(None)
+    visit = aliased(Appointment)
+    last_visit_id = (
+        select(Appointment.id)
+        .where(Appointment.patient_id == visit.patient_id, is_visible_check_in)
+        .order_by(Appointment.checked_in_at.desc(), Appointment.id)
+        .limit(1)
+    )
+    # Reads the days newest first and stops at the limit, instead of grouping the whole period.
     rows = db.session.execute(
         select(
             Patient.id,
             Patient.name,
             Patient.birth_year,
             Patient.sex,
-            func.max(Appointment.service_date).label("last_visit_date"),
+            visit.service_date.label("last_visit_date"),
         )
-        .join(Appointment, Appointment.patient_id == Patient.id)
+        .join(visit, visit.patient_id == Patient.id)
         .where(
-            build_visibility_filter(actor),
-            Appointment.service_date >= get_today() - RECENT_PERIOD,
-            Appointment.checked_in_at.is_not(None),
+            visit.clinic_id == actor.clinic_id,
+            visit.service_date >= get_today() - RECENT_PERIOD,
+            visit.checked_in_at.is_not(None),
+            visit.id == last_visit_id.scalar_subquery(),
         )
-        .group_by(Patient.id)
-        .order_by(func.max(Appointment.checked_in_at).desc(), Patient.id)
+        .order_by(visit.service_date.desc(), visit.checked_in_at.desc(), Patient.id)
         .limit(RECENT_PATIENT_COUNT)
     )
     return [RecentPatient.model_validate(row) for row in rows]

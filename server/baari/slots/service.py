@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -54,10 +54,12 @@ def get_states_by_interval(doctor_id: UUID, bounds: Interval) -> dict[Interval, 
 
 
 def get_last_slot_date(clinic_id: UUID) -> date | None:
+    now = get_now()
     last_start = (
         select(func.max(Slot.starts_at))
         .where(Slot.doctor_id == Doctor.id, Slot.state != SlotState.BLOCKED)
-        .where(Slot.ends_at > get_now())
+        # The bound on `starts_at` keeps the index scan out of the doctor's history.
+        .where(Slot.ends_at > now, Slot.starts_at > now - timedelta(days=1))
         .scalar_subquery()
     )
     starts_at = db.session.scalar(
