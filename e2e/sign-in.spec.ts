@@ -1,6 +1,7 @@
 import { generateCode } from './support/backend';
 import { generateEmail, PASSWORD } from './support/clinic';
 import { expect, findButton, findField, test } from './support/fixtures';
+import { completeEnrolment, submitPassword } from './support/signIn';
 
 test(
   'a new account reaches the app only with a valid authenticator code',
@@ -20,12 +21,7 @@ test(
     await expect(page.getByText('Set up two-factor sign-in')).toBeVisible();
     await expect(page.getByRole('tab')).toHaveCount(0);
 
-    const key = await page.getByTestId('setup-key').innerText();
-    const code = await generateCode({
-      email,
-      totpSecret: key.replace(/\s/g, ''),
-    });
-    await findField(page, '6-digit code').fill(code);
+    await completeEnrolment(page, email);
     await expect(page.getByText('Hidden from patients').first()).toBeVisible();
   },
 );
@@ -36,9 +32,7 @@ test('a session from password and code survives a restart', async ({
 }) => {
   const desk = await clinic.addMember('frontdesk');
   await page.goto('/');
-  await findField(page, 'Email').fill(desk.email.toUpperCase());
-  await findField(page, 'Password').fill(desk.password);
-  await findButton(page, 'Sign in').click();
+  await submitPassword(page, { ...desk, email: desk.email.toUpperCase() });
   await findField(page, '6-digit code').fill(await generateCode(desk));
   await expect(findButton(page, 'Walk-in')).toBeVisible();
 
