@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/common/Button';
@@ -88,21 +88,29 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         isBusy={isSubmitting}
         onPress={submitForm}
       />
-      <Button
-        label={t('auth.signIn.signUp')}
-        variant="secondary"
-        onPress={() => navigation.navigate('SignUp')}
-      />
-      <Button
-        label={t('account.join.link')}
-        variant="secondary"
-        onPress={() => navigation.navigate('InvitationCode')}
-      />
+      <View style={styles.links}>
+        <Button
+          label={t('auth.signIn.signUp')}
+          variant="secondary"
+          isCompact
+          style={styles.link}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          label={t('account.join.link')}
+          variant="secondary"
+          isCompact
+          style={styles.link}
+          onPress={() => navigation.navigate('InvitationCode')}
+        />
+      </View>
     </AuthLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  link: { flexGrow: 1, paddingHorizontal: spacing.sm },
   forgotPassword: {
     alignSelf: 'flex-end',
     marginVertical: -spacing.md,

@@ -18,7 +18,7 @@ export function ProfileCard() {
     <Card style={styles.card}>
       <Avatar name={member.name} size={56} />
       <View style={styles.details}>
-        <AppText variant="subheading">
+        <AppText variant="title">
           {member.name || t('account.settings.noName')}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
