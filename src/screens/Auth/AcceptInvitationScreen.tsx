@@ -9,10 +9,10 @@ import { RowCard } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import {
   buildNextKeyProps,
-  newPasswordInput,
   ownNameInput,
 } from '../../components/common/inputPresets';
 import { ListRow } from '../../components/common/ListRow';
+import { NewPasswordField } from '../../components/common/NewPasswordField';
 import { Notice } from '../../components/common/Notice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -72,14 +72,11 @@ export function AcceptInvitationScreen({
         {...ownNameInput}
         {...buildNextKeyProps(() => form.setFocus('password'))}
       />
-      <FormTextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('common.fields.password')}
-        hint={t('auth.signUp.passwordHint')}
-        {...newPasswordInput}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmit={submitForm}
       />
       <Notice message={errorMessage} />
       <Button

@@ -7,9 +7,9 @@ import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
 import {
   buildNextKeyProps,
-  newPasswordInput,
   singleUseCodeInput,
 } from '../../components/common/inputPresets';
+import { NewPasswordField } from '../../components/common/NewPasswordField';
 import { Notice } from '../../components/common/Notice';
 import { useToast } from '../../contexts/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -74,14 +74,11 @@ export function ResetPasswordScreen({
         {...singleUseCodeInput}
         {...buildNextKeyProps(() => form.setFocus('password'))}
       />
-      <FormTextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('account.fields.newPassword')}
-        hint={t('auth.signUp.passwordHint')}
-        {...newPasswordInput}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmit={submitForm}
       />
       <Notice message={errorMessage} />
       <Button

@@ -7,8 +7,8 @@ import { FormTextField } from '../../components/common/FormTextField';
 import {
   buildNextKeyProps,
   emailInput,
-  newPasswordInput,
 } from '../../components/common/inputPresets';
+import { NewPasswordField } from '../../components/common/NewPasswordField';
 import { Notice } from '../../components/common/Notice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -68,14 +68,11 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         {...emailInput}
         {...buildNextKeyProps(() => form.setFocus('password'))}
       />
-      <FormTextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('common.fields.password')}
-        hint={t('auth.signUp.passwordHint')}
-        {...newPasswordInput}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmit={submitForm}
       />
       <Notice message={errorMessage} />
       <Button

@@ -7,8 +7,8 @@ import { FormTextField } from '../../components/common/FormTextField';
 import {
   buildNextKeyProps,
   currentPasswordInput,
-  newPasswordInput,
 } from '../../components/common/inputPresets';
+import { NewPasswordField } from '../../components/common/NewPasswordField';
 import { Notice } from '../../components/common/Notice';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
@@ -67,14 +67,11 @@ export function ChangePasswordScreen({
         {...currentPasswordInput}
         {...buildNextKeyProps(() => form.setFocus('newPassword'))}
       />
-      <FormTextField
+      <NewPasswordField
         control={form.control}
         name="newPassword"
         label={t('account.fields.newPassword')}
-        hint={t('auth.signUp.passwordHint')}
-        {...newPasswordInput}
-        returnKeyType="go"
-        onSubmitEditing={submission.submitForm}
+        onSubmit={submission.submitForm}
       />
       <Notice tone="info" message={t('account.changePassword.notice')} />
     </ScrollScreen>
