@@ -136,11 +136,13 @@ test('profile and photos', async ({ page, clinic }) => {
   await captureScreen(page, 'photos-uploading');
 });
 
-test('departments', async ({ page }) => {
-  await openPracticeTile(page, seededAdmin, 'Departments');
+test('departments', async ({ page, clinic }) => {
+  await clinic.addDoctor();
+  await clinic.callAsAdmin('POST /departments', { name: 'Orthopaedics' });
+  await openPracticeTile(page, clinic.admin, 'Departments');
   await captureScreen(page, 'departments');
-  await findButton(page, /^General/).click();
-  await findField(page, 'Department name').fill('orthopaedics');
+  await findButton(page, /^Orthopaedics/).click();
+  await findField(page, 'Department name').fill('general');
   await findButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'department-duplicate');

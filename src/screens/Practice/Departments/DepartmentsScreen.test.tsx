@@ -37,7 +37,7 @@ it('deletes an empty department after asking', async () => {
 });
 
 it('says why a department with doctors cannot be deleted', async () => {
-  await pressControl(/General.*2 doctors/);
+  await pressControl('2 doctors');
 
   await screen.findByText(/move its doctors/);
   expect(

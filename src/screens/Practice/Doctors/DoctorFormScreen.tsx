@@ -96,7 +96,13 @@ function DoctorForm(props: DoctorFormProps) {
   return (
     <ScrollScreen
       header={header}
-      footer={<SubmitFooter label={t('common.save')} submission={submission} />}
+      footer={
+        <>
+          {/* A picker takes no focus, so its own error may be scrolled out of view. */}
+          <Notice message={form.formState.errors.departmentId?.message} />
+          <SubmitFooter label={t('common.save')} submission={submission} />
+        </>
+      }
     >
       {doctor?.active === false && (
         <Notice tone="warning" message={t('practice.doctors.isInactive')} />

@@ -10,6 +10,7 @@ const STEPS = ['scan', 'choose', 'arrive'] as const;
 const LONG_TITLE_LENGTH = 32;
 
 // The page is 1 mm short of A4, so that rounding never starts a second sheet.
+// Long text makes the code shrink.
 const STYLES = `
   @page { size: A4; margin: 0; }
   * { box-sizing: border-box; margin: 0; }
@@ -25,15 +26,18 @@ const STYLES = `
   h1 { font-size: 34pt; line-height: 1.2; }
   h1.long { font-size: 22pt; }
   main {
-    flex: 1; padding: 4mm 16mm; display: flex; flex-direction: column;
-    align-items: center; justify-content: space-evenly;
+    flex: 1; min-height: 0; padding: 4mm 16mm; display: flex; flex-direction: column;
+    align-items: center; justify-content: space-evenly; gap: 4mm;
   }
   h2 { font-size: 26pt; color: ${colors.primaryDark}; }
   .doctor { margin-top: 2mm; font-size: 20pt; font-weight: 600; }
   .doctor.long { font-size: 14pt; }
   .specialty { font-size: 13pt; color: ${colors.textSecondary}; }
-  .code { width: 110mm; padding: 2mm; border: 1.2mm solid ${colors.primary}; border-radius: 8mm; }
-  .code svg { display: block; }
+  .code { height: 114mm; min-height: 0; width: 100%; }
+  .code svg {
+    display: block; height: 100%; aspect-ratio: 1; margin: 0 auto;
+    padding: 2mm; border: 1.2mm solid ${colors.primary}; border-radius: 8mm;
+  }
   ol { padding: 0; display: flex; list-style: none; font-size: 13pt; line-height: 1.3; }
   li { flex: 1; padding: 0 5mm; }
   li b {

@@ -7,9 +7,10 @@ import { TokenBadge } from '../../../components/appointments/TokenBadge';
 import { Button } from '../../../components/common/Button';
 import { ListRow } from '../../../components/common/ListRow';
 import { useCancelAppointment } from '../../../hooks/useCancelAppointment';
+import { useDoctors } from '../../../hooks/useDoctors';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { AppointmentView } from '../../../services/api';
-import { formatInstant } from '../../../shared/utils/dates';
+import { formatDateTime } from '../../../shared/utils/dates';
 import { joinDetails } from '../../../shared/utils/text';
 import { layout } from '../../../styles/layout';
 import { spacing } from '../../../styles/theme';
@@ -21,6 +22,7 @@ export function BookingRow({ appointment }: { appointment: AppointmentView }) {
   const cancelAppointment = useCancelAppointment();
   const isOffline = useIsOffline();
   const { id, patientName, doctorName, startsAt, status, token } = appointment;
+  const doctor = useDoctors().find(item => item.id === appointment.doctorId);
   const isMovable = status === 'booked' || status === 'checked_in';
 
   function buildActionProps(action: 'reschedule' | 'cancel') {
@@ -43,8 +45,8 @@ export function BookingRow({ appointment }: { appointment: AppointmentView }) {
         leading={<TokenBadge token={token} status={status} />}
         title={patientName}
         subtitle={joinDetails(
-          formatInstant(startsAt, 'EEE, d MMM, h:mm aaa'),
-          doctorName,
+          formatDateTime(startsAt),
+          doctor?.shortName ?? doctorName,
         )}
         trailing={status !== 'booked' && <StatusChip status={status} />}
       />
