@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import type { Login } from './support/backend';
 import {
@@ -86,7 +87,7 @@ test('a slot taken while the form is open gives way to the next', async ({
   await fillWalkIn(page, clinic.admin, 'Raju', '9822054321');
 
   await clinic.callAsAdmin('POST /appointments', {
-    id: crypto.randomUUID(),
+    id: randomUUID(),
     slotId,
     patientId,
     shouldCheckIn: false,

@@ -20,6 +20,16 @@ async function readCache(page: Page): Promise<string> {
   return bytesToUtf8(cipher.decrypt(hexToBytes(ciphertext)));
 }
 
+/** Makes responses report a clock that reads `instant` now, and runs on from there. */
+async function shiftDateHeader(page: Page, instant: string) {
+  const offsetMs = Date.parse(instant) - Date.now();
+  await page.route('**/api/**', async route => {
+    const response = await route.fetch();
+    const date = new Date(Date.now() + offsetMs).toUTCString();
+    await route.fulfill({ response, headers: { ...response.headers(), date } });
+  });
+}
+
 test('a cold start without the server shows the last list, then catches up', async ({
   page,
   clinic,
@@ -48,27 +58,17 @@ test.describe('on a phone in America/Los_Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
   test('Today rolls over at IST midnight', async ({ page, clinic }) => {
-    await clinic.addAppointment(await clinic.addDoctor(), {
+    const doctorId = await clinic.addDoctor();
+    await clinic.addAppointment(doctorId, {
       date: '2027-01-12',
       time: '00:15',
-    });
-    // The app corrects its clock by each response, so the server's time is moved in the header.
-    const midnightMs = Date.parse('2027-01-12T00:00:00+05:30');
-    let serverTimeMs = midnightMs - 60_000;
-    await page.clock.setFixedTime(serverTimeMs);
-    await page.route('**/api/**', async route => {
-      const response = await route.fetch();
-      const headers = {
-        ...response.headers(),
-        date: new Date(serverTimeMs).toUTCString(),
-      };
-      await route.fulfill({ response, headers });
     });
     await openSignedIn(page, clinic.admin);
     await expect(findButton(page, 'Choose a date, Mon, 11 Jan')).toBeVisible();
 
-    serverTimeMs = midnightMs;
-    await page.clock.setFixedTime(midnightMs);
+    // The app takes its clock from the Date header; the booking makes it send a request.
+    await shiftDateHeader(page, '2027-01-11T23:59:57+05:30');
+    await clinic.addAppointment(doctorId, { name: 'Raju' });
 
     await expect(findButton(page, 'Choose a date, Tue, 12 Jan')).toBeVisible();
     await expect(findButton(page, 'Check in, Asha Kulkarni')).toBeVisible();

@@ -209,10 +209,8 @@ test('booking alerts, permission blocked', async ({ page, clinic }) => {
   await expect(page.getByText('No appointments for this day')).toBeVisible();
   await clinic.addAppointment(doctorId);
   await expect(findButton(page, 'Turn on alerts')).toBeVisible();
-  await page.screenshot({
-    path: 'screenshots/booking-alert-390.png',
-    animations: 'disabled',
-  });
+  await expect(findButton(page, 'Check in, Asha Kulkarni')).toBeVisible();
+  await page.screenshot({ path: 'screenshots/booking-alert-390.png' });
   await findButton(page, 'Turn on alerts').click();
   await expect(findButton(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'booking-alert-blocked');

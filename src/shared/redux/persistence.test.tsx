@@ -1,4 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import { buildInstant } from '../../../dev/fake-server/fixtures';
 import { addAppointment, waitForFeed } from '../../../dev/testing/appointments';
@@ -56,6 +61,9 @@ describe('storage', () => {
   it('is wiped on sign-out', async () => {
     await pressControl('Settings');
     await pressControl('Sign out');
+    const dialog = await screen.findByLabelText(/^Sign out .*\?$/);
+
+    fireEvent.press(within(dialog).getByRole('button', { name: 'Sign out' }));
 
     await waitForRemovalFromCache('Asha Kulkarni');
   });

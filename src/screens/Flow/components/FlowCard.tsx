@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 
 import {
   describePayment,
@@ -9,7 +10,6 @@ import {
 import { NEXT_ACTIONS } from '../../../components/appointments/statusActions';
 import { AppText } from '../../../components/common/AppText';
 import { Chip } from '../../../components/common/Chip';
-import { Touchable } from '../../../components/common/Touchable';
 import { useServerClock } from '../../../hooks/useServerClock';
 import type { AppointmentView } from '../../../services/api';
 import { t } from '../../../shared/i18n';
@@ -77,11 +77,13 @@ function Card({ appointment, doctorName, onOpen }: FlowCardProps) {
     doctorName,
   ].join(', ');
 
+  // The gesture handler's own Pressable, so that a swipe cancels the press.
   const card = (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={label}
       onPress={() => onOpen(appointment.id)}
-      style={styles.card}
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >
       <View style={styles.top}>
         <AppText variant="subheading" weight="bold">
@@ -95,7 +97,7 @@ function Card({ appointment, doctorName, onOpen }: FlowCardProps) {
       <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
         {doctorName}
       </AppText>
-    </Touchable>
+    </Pressable>
   );
 
   return nextAction ? (
@@ -118,6 +120,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  pressed: { backgroundColor: colors.primaryTint },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
+  clamp,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -40,13 +41,12 @@ export function SwipeToAdvance({
   }
 
   const pan = usePanGesture({
-    testID: `swipe-${appointment.id}`,
     enabled: control !== null && !control.isBusy,
     activeOffsetX: ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
-      offset.value = Math.min(Math.max(translationX, 0), columnDistance.value);
+      offset.value = clamp(translationX, 0, columnDistance.value);
     },
     onDeactivate: ({ translationX, canceled }) => {
       'worklet';

@@ -75,7 +75,7 @@ describe('booking', () => {
 
   it('registers a new patient', async () => {
     await openWalkIn();
-    await fillField("Patient's mobile number", '+91-9822054321');
+    await fillField("Patient's mobile number", '9822054321');
     await fillField('Full name', "K. D'Souza");
     await fillField('Year of birth', '1980');
     await pressControl('Other', 'radio');
@@ -85,7 +85,7 @@ describe('booking', () => {
     await expectBooking({
       newPatient: {
         name: "K. D'Souza",
-        phone: '+919822054321',
+        phone: '9822054321',
         birthYear: 1980,
         sex: 'other',
       },

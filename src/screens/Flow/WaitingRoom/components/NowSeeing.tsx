@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { useServerClock } from '../../../../hooks/useServerClock';
 import type { WaitingRoomDoctor } from '../../../../services/api';
@@ -8,10 +10,21 @@ import { isJustCalled } from '../boardPages';
 import { useBoardLayout } from '../useBoardLayout';
 import { BoardText } from './BoardText';
 
+// At a scale of 1. Three digits of the largest size still fit a panel's width.
+const MIN_TOKEN_SIZE = 72;
+const MAX_TOKEN_SIZE = 112;
+const TOKEN_SIZE_PER_TILE_HEIGHT = 0.52;
+
 export function NowSeeing({ doctor }: { doctor: WaitingRoomDoctor }) {
   const { t } = useTranslation();
   const { scale } = useBoardLayout();
   const isHighlighted = useServerClock(nowMs => isJustCalled(doctor, nowMs));
+  const [tileHeight, setTileHeight] = useState(0);
+  const tokenSize = clamp(
+    (tileHeight / scale) * TOKEN_SIZE_PER_TILE_HEIGHT,
+    MIN_TOKEN_SIZE,
+    MAX_TOKEN_SIZE,
+  );
   const { currentPatient, waitingPatients } = doctor;
   const color = isHighlighted ? 'waitingRoomBackground' : 'textOnPrimary';
   const title = t('queue.waitingRoom.nowSeeing');
@@ -26,6 +39,7 @@ export function NowSeeing({ doctor }: { doctor: WaitingRoomDoctor }) {
   return (
     <View
       accessible
+      onLayout={event => setTileHeight(event.nativeEvent.layout.height)}
       role="status"
       aria-live="polite"
       aria-label={[title, token, caption].filter(Boolean).join(', ')}
@@ -38,7 +52,7 @@ export function NowSeeing({ doctor }: { doctor: WaitingRoomDoctor }) {
       <BoardText size={14} weight="semiBold" color={color}>
         {title}
       </BoardText>
-      <BoardText size={72} weight="bold" color={color}>
+      <BoardText size={tokenSize} weight="bold" color={color}>
         {currentPatient?.token ?? '–'}
       </BoardText>
       <BoardText size={16} weight="medium" color={color}>
