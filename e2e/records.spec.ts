@@ -77,7 +77,7 @@ test(
   { tag: '@acceptance' },
   async ({ page, clinic }) => {
     const appointment = await openRecordAsDoctor(page, clinic);
-    const largeImage = await generateJpeg(page, 5480, 4110);
+    const largeImage = await generateJpeg(page, 5760, 4320);
     const smallImage = await generateJpeg(page, 1730, 1300);
     expect(Math.round(largeImage.length / MEGABYTE)).toBe(20);
     expect(Math.round(smallImage.length / MEGABYTE)).toBe(2);

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
 
-import { findButton } from './fixtures';
+import { findButton, test } from './fixtures';
 
 export const MEGABYTE = 1024 * 1024;
 
-/** A JPEG of grey noise, about 1 MB for each million pixels. */
+/** A JPEG of grey noise, about 0.8 MB for each million pixels. */
 export async function generateJpeg(page: Page, width: number, height: number) {
   const dataUri = await page.evaluate(
     size => {
@@ -29,17 +31,15 @@ export async function chooseImages(
   buttonName: string,
   ...buffers: Buffer[]
 ) {
-  const chooser = page.waitForEvent('filechooser');
+  const paths = buffers.map(buffer => {
+    const path = test.info().outputPath(`${randomUUID()}.jpg`);
+    writeFileSync(path, buffer);
+    return path;
+  });
+  const chooserPromise = page.waitForEvent('filechooser');
   await findButton(page, buttonName).click();
-  await (
-    await chooser
-  ).setFiles(
-    buffers.map((buffer, index) => ({
-      name: `scan-${index}.jpg`,
-      mimeType: 'image/jpeg',
-      buffer,
-    })),
-  );
+  const chooser = await chooserPromise;
+  await chooser.setFiles(paths);
 }
 
 /** Limits the page to 50 kB a second upstream. */

@@ -16,7 +16,7 @@ const STATUS_ROUTE = 'PATCH /recalls/recall-asha';
 async function openRecallSheet(role: 'frontdesk' | 'doctor' = 'frontdesk') {
   await openPatientsTab(role);
   await pressControl('Recalls (1)', 'radio');
-  await pressControl(/Asha Kulkarni.*In 4 days/);
+  await pressControl(/In 4 days/);
 }
 
 function listStatusBodies() {

@@ -36,7 +36,7 @@ export function PatientRecordScreen({ route }: ScreenProps<'PatientRecord'>) {
       <Screen header={<ScreenHeader title={t('records.record.title')} />}>
         {error ? (
           <EmptyState
-            illustration="shield"
+            illustration="disconnected"
             title={t('records.record.openFailed')}
             message={
               isApiError(error, 'offline')

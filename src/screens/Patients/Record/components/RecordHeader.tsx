@@ -14,6 +14,9 @@ import { joinDetails } from '../../../../shared/utils/text';
 import { layout } from '../../../../styles/layout';
 import { spacing } from '../../../../styles/theme';
 
+/** A longer name takes smaller type, so that the header leaves room for the visits. */
+const MAX_HEADING_LENGTH = 20;
+
 export function RecordHeader({ record }: { record: PatientRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -44,7 +47,9 @@ export function RecordHeader({ record }: { record: PatientRecord }) {
         <View style={layout.fill}>
           <AppText
             role="heading"
-            variant="heading"
+            variant={
+              name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'
+            }
             color="textOnPrimary"
             numberOfLines={3}
           >

@@ -8,6 +8,7 @@ import { ListRow } from '../../../../components/common/ListRow';
 import { ScreenHeader } from '../../../../components/common/ScreenHeader';
 import { SwitchRow } from '../../../../components/common/SwitchRow';
 import { useHasPermission } from '../../../../contexts/CurrentMemberContext';
+import { useIsOffline } from '../../../../hooks/useIsOffline';
 import type { Visit } from '../../../../services/api';
 import { formatDateTime } from '../../../../shared/utils/dates';
 import { joinDetails } from '../../../../shared/utils/text';
@@ -36,6 +37,7 @@ export function ReportViewer({
   const { reports, appointment, isReadOnly } = visit;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isOffline = useIsOffline();
   const canManage = useHasPermission('manage_reports') && !isReadOnly;
   const { setSharing, removeReport, isBusy } = useReportActions(
     appointment.patientName,
@@ -81,7 +83,7 @@ export function ReportViewer({
               icon="trash-can-outline"
               color="textOnPrimary"
               label={t('records.report.remove')}
-              isDisabled={isBusy}
+              isDisabled={isBusy || isOffline}
               onPress={() => removeReport(report.id)}
             />
           )
@@ -112,7 +114,7 @@ export function ReportViewer({
               title={t('records.report.share')}
               subtitle={sharingHint}
               value={isShared}
-              isDisabled={isBusy}
+              isDisabled={isBusy || isOffline}
               onChange={value => setSharing(report.id, value)}
             />
           ) : (

@@ -88,7 +88,7 @@ export function VisitRow({ visit, openRecord, onViewReport }: VisitRowProps) {
         </View>
         {canAttach && !isToday && (
           <IconButton
-            icon="paperclip"
+            icon="camera-plus-outline"
             color="primary"
             label={t('records.attach.labelFor', { date: title })}
             onPress={attachReport}
