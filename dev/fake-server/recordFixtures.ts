@@ -30,6 +30,7 @@ export function buildReport(overrides: Partial<ReportView> = {}): ReportView {
     id: 'report-xray',
     appointmentId: 'appointment-asha',
     objectKey: 'reports/xray',
+    pixelCount: 1,
     caption: 'Chest X-ray',
     sharedWithPatient: true,
     createdAt: buildInstant(0),

@@ -41,6 +41,7 @@ def attach_report(visit: Appointment, image: SanitizedImage, caption: str, is_sh
             object_key=storage.create_object(prefix, image.content),
             thumbnail_object_key=storage.create_object(prefix, image.thumbnail),
             mime_type=image.mime_type,
+            pixel_count=image.pixel_count,
             caption=caption,
             shared_with_patient=is_shared,
             uploaded_by=uploader_id,

@@ -34,6 +34,7 @@ class SanitizedImage:
     content: bytes
     thumbnail: bytes
     mime_type: str
+    pixel_count: int
 
 
 class YieldingReader(BufferedReader):
@@ -97,6 +98,7 @@ def sanitize_image(content: bytes) -> SanitizedImage:
         content=encode_image(image, image_format),
         thumbnail=encode_image(create_thumbnail(image), image_format),
         mime_type=Image.MIME[image_format],
+        pixel_count=image.width * image.height,
     )
 
 

@@ -15,6 +15,7 @@ class Report(IdempotentRow, Model):
     object_key: Mapped[str]
     thumbnail_object_key: Mapped[str]
     mime_type: Mapped[str]
+    pixel_count: Mapped[int]
     caption: Mapped[str] = mapped_column("caption_enc", EncryptedText)
     shared_with_patient: Mapped[bool]
     uploaded_by: Mapped[UUID] = mapped_column(ForeignKey("staff_member.id"))

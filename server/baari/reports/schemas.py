@@ -22,6 +22,8 @@ class ReportView(Schema):
     id: UUID
     appointment_id: UUID
     object_key: str
+    # Lets a phone scale down an image that it has too little memory to draw.
+    pixel_count: int
     caption: str
     shared_with_patient: bool
     created_at: datetime

@@ -44,6 +44,7 @@ def create_report(actor: Actor, appointment_id: UUID, upload: ReportUpload) -> R
         object_key=storage.create_object(prefix, image.content),
         thumbnail_object_key=storage.create_object(prefix, image.thumbnail),
         mime_type=image.mime_type,
+        pixel_count=image.pixel_count,
         caption=upload.caption,
         shared_with_patient=upload.shared_with_patient,
         uploaded_by=actor.staff_id,

@@ -16,6 +16,7 @@ def upgrade() -> None:
         sa.Column("object_key", sa.Text(), nullable=False),
         sa.Column("thumbnail_object_key", sa.Text(), nullable=False),
         sa.Column("mime_type", sa.Text(), nullable=False),
+        sa.Column("pixel_count", sa.Integer(), nullable=False),
         sa.Column("caption_enc", sa.LargeBinary(), nullable=False),
         sa.Column("shared_with_patient", sa.Boolean(), nullable=False),
         sa.Column("uploaded_by", sa.Uuid(), sa.ForeignKey("staff_member.id"), nullable=False),

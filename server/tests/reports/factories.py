@@ -21,6 +21,7 @@ def create_report(appointment, content=None, **overrides):
             object_key=object_key,
             thumbnail_object_key=thumbnail_object_key,
             mime_type="image/jpeg",
+            pixel_count=120_000,
             uploaded_by=create_member(Clinic(id=appointment.clinic_id)).id,
             **fields,
         )

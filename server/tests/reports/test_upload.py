@@ -34,6 +34,12 @@ def test_upload_returns_the_key_of_a_stored_object(admin_client, appointment):
     assert (MEDIA_DIRECTORY / object_key).is_file()
 
 
+def test_upload_returns_the_pixel_count(admin_client, appointment):
+    response = upload_report(admin_client, appointment, build_image(size=(40, 30)))
+
+    assert response.json["pixelCount"] == 1200
+
+
 def test_caption_keeps_its_script(admin_client, appointment):
     assert upload_report(admin_client, appointment, caption=" छाती ").json["caption"] == "छाती"
 

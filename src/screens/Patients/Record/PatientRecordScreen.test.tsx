@@ -144,6 +144,22 @@ describe('viewer', () => {
     );
   });
 
+  it.each([
+    [9_000_000, 'none'],
+    [48_000_000, 'resize'],
+  ])(
+    'decodes %d pixels with resizeMethod %s',
+    async (pixelCount, resizeMethod) => {
+      stubVisit({ reports: [buildReport({ pixelCount })] });
+
+      await openViewer();
+
+      expect(
+        await screen.findByRole('img', { name: 'Chest X-ray' }),
+      ).toHaveProp('resizeMethod', resizeMethod);
+    },
+  );
+
   it('opens the record again by itself when image access has expired', async () => {
     server.overrideRoute(IMAGE_ROUTE, (_request, response, next) =>
       countOpenings() > 1

@@ -28,6 +28,7 @@ async function expectLastQuery(expectedQuery: object) {
 }
 
 async function pickDate(date: string) {
+  await screen.findByText('Pooja Nair');
   await pressControl('Filter by Date');
   await fillField('Picker date', date);
   await pressControl('OK');

@@ -1408,6 +1408,7 @@ export type ReportView = {
   createdAt: string;
   id: string;
   objectKey: string;
+  pixelCount: number;
   sharedWithPatient: boolean;
 };
 export type ReportUpload = {

@@ -4,25 +4,28 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Icon } from '../../../../components/common/Icon';
+import type { ReportView } from '../../../../services/api';
 import { colors, spacing } from '../../../../styles/theme';
 import { useReportImage } from '../useReportImage';
 import { ZoomableImage } from './ZoomableImage';
 
 interface ReportImageProps {
-  reportId: string;
+  report: ReportView;
   label: string;
   openRecord(): Promise<void>;
 }
 
-export function ReportImage({ reportId, label, openRecord }: ReportImageProps) {
+export function ReportImage({ report, label, openRecord }: ReportImageProps) {
   const { t } = useTranslation();
   const { uri, hasFailed, retry } = useReportImage(
-    reportId,
+    report.id,
     'image',
     openRecord,
   );
   if (uri) {
-    return <ZoomableImage uri={uri} label={label} />;
+    return (
+      <ZoomableImage uri={uri} label={label} pixelCount={report.pixelCount} />
+    );
   }
   return (
     <View style={styles.placeholder}>

@@ -91,7 +91,7 @@ export function ReportViewer({
       />
       <ReportImage
         key={report.id}
-        reportId={report.id}
+        report={report}
         label={caption}
         openRecord={openRecord}
       />

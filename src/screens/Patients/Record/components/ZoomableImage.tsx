@@ -19,14 +19,17 @@ import { colors, radii, spacing } from '../../../../styles/theme';
 
 const MAX_SCALE = 8;
 const ZOOM_STEP = 2;
+/** Android throws on drawing a bitmap over 100 MB, at 4 bytes a pixel. */
+const MAX_FULL_SIZE_PIXEL_COUNT = 20_000_000;
 
 interface ZoomableImageProps {
   uri: string;
   label: string;
+  pixelCount: number;
 }
 
 /** Pinch, double tap or the buttons zoom; a drag pans. */
-export function ZoomableImage({ uri, label }: ZoomableImageProps) {
+export function ZoomableImage({ uri, label, pixelCount }: ZoomableImageProps) {
   const { t } = useTranslation();
   const frame = useSharedValue({ width: 0, height: 0 });
   const view = useSharedValue({ scale: 1, x: 0, y: 0 });
@@ -101,8 +104,10 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps) {
               aria-label={label}
               source={{ uri }}
               resizeMode="contain"
-              // Android would otherwise decode it at the frame's size, and zoom into a blur.
-              resizeMethod="none"
+              // `none` stops Android from downsampling, which would blur a zoomed image.
+              resizeMethod={
+                pixelCount > MAX_FULL_SIZE_PIXEL_COUNT ? 'resize' : 'none'
+              }
               style={layout.fill}
             />
           </Animated.View>
