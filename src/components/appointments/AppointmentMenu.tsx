@@ -10,6 +10,7 @@ import { Avatar } from '../common/Avatar';
 import { RowCard } from '../common/Card';
 import type { IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
+import { isPaid } from './appointmentDisplay';
 import { useStatusAction } from './useStatusAction';
 
 interface AppointmentMenuProps {
@@ -82,13 +83,7 @@ function ActionRow({
 /** The appointment sheet's actions, other than the main one. */
 export function AppointmentMenu(props: AppointmentMenuProps) {
   const { appointment, onClose } = props;
-  const {
-    id: appointmentId,
-    patientId,
-    doctorId,
-    status,
-    paymentState,
-  } = appointment;
+  const { id: appointmentId, patientId, doctorId, status } = appointment;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -98,8 +93,6 @@ export function AppointmentMenu(props: AppointmentMenuProps) {
   const canUndo = permissions.includes('undo_appointments');
   const isPending = status === 'booked' || status === 'checked_in';
   const isMissed = status === 'no_show' || status === 'cancelled';
-  const isPaid =
-    paymentState === 'paid_counter' || paymentState === 'paid_online';
   const offlineReason = isOffline
     ? t('common.offline.actionUnavailable')
     : null;
@@ -140,7 +133,7 @@ export function AppointmentMenu(props: AppointmentMenuProps) {
           offlineReason,
         )}
       {canCollect &&
-        !isPaid &&
+        !isPaid(appointment) &&
         status !== 'cancelled' &&
         renderLink(
           t('appointments.sheet.collect'),
@@ -149,7 +142,7 @@ export function AppointmentMenu(props: AppointmentMenuProps) {
           offlineReason,
         )}
       {canCollect &&
-        isPaid &&
+        isPaid(appointment) &&
         renderLink(
           t('appointments.sheet.receipt'),
           'receipt-text-outline',

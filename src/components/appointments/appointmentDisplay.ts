@@ -11,6 +11,10 @@ export const STATUS_TONES: Record<AppointmentStatus, Tone> = {
   cancelled: 'neutral',
 };
 
+export function isPaid({ paymentState }: AppointmentView): boolean {
+  return paymentState === 'paid_counter' || paymentState === 'paid_online';
+}
+
 export function describePayment(appointment: AppointmentView): string {
   return appointment.isRefundDue
     ? t('appointments.payment.refundDue')

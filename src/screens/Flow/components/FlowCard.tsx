@@ -4,17 +4,16 @@ import { Pressable } from 'react-native-gesture-handler';
 
 import {
   describePayment,
-  getStatusStart,
+  isPaid,
   STATUS_TONES,
 } from '../../../components/appointments/appointmentDisplay';
 import { NEXT_ACTIONS } from '../../../components/appointments/statusActions';
+import { useElapsedMinutes } from '../../../components/appointments/useElapsedMinutes';
 import { AppText } from '../../../components/common/AppText';
 import { Chip } from '../../../components/common/Chip';
-import { useServerClock } from '../../../hooks/useServerClock';
 import type { AppointmentView } from '../../../services/api';
 import { t } from '../../../shared/i18n';
 import { formatDuration } from '../../../shared/i18n/formatters';
-import { countElapsedMinutes } from '../../../shared/utils/dates';
 import {
   colors,
   radii,
@@ -50,10 +49,7 @@ function describeElapsedTime(
 }
 
 function describePaymentChip(appointment: AppointmentView): ChipContent {
-  const { paymentState, isRefundDue } = appointment;
-  const isPaid =
-    paymentState === 'paid_online' || paymentState === 'paid_counter';
-  return isPaid && !isRefundDue
+  return isPaid(appointment) && !appointment.isRefundDue
     ? { label: t('queue.flow.paid'), tone: 'success' }
     : { label: describePayment(appointment), tone: 'warning' };
 }
@@ -61,10 +57,7 @@ function describePaymentChip(appointment: AppointmentView): ChipContent {
 function Card({ appointment, doctorName, onOpen }: FlowCardProps) {
   const { token, patientName, status } = appointment;
   const nextAction = NEXT_ACTIONS[status];
-  const statusStart = getStatusStart(appointment);
-  const elapsedMinutes = useServerClock(nowMs =>
-    statusStart === null ? null : countElapsedMinutes(statusStart, nowMs),
-  );
+  const elapsedMinutes = useElapsedMinutes(appointment);
   const chip =
     elapsedMinutes === null
       ? describePaymentChip(appointment)
@@ -78,10 +71,11 @@ function Card({ appointment, doctorName, onOpen }: FlowCardProps) {
   ].join(', ');
 
   // The gesture handler's own Pressable, so that a swipe cancels the press.
+  // Its native view does not translate `aria-` props.
   const card = (
     <Pressable
-      role="button"
-      aria-label={label}
+      accessibilityRole="button"
+      accessibilityLabel={label}
       onPress={() => onOpen(appointment.id)}
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >

@@ -2,20 +2,17 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import {
-  describePayment,
-  getStatusStart,
-} from '../../../components/appointments/appointmentDisplay';
+import { describePayment } from '../../../components/appointments/appointmentDisplay';
 import { NextActionButton } from '../../../components/appointments/NextActionButton';
 import { NEXT_ACTIONS } from '../../../components/appointments/statusActions';
 import { StatusChip } from '../../../components/appointments/StatusChip';
 import { TokenBadge } from '../../../components/appointments/TokenBadge';
+import { useElapsedMinutes } from '../../../components/appointments/useElapsedMinutes';
 import { AppText } from '../../../components/common/AppText';
 import { Touchable } from '../../../components/common/Touchable';
-import { useServerClock } from '../../../hooks/useServerClock';
 import type { AppointmentView } from '../../../services/api';
 import { formatDuration } from '../../../shared/i18n/formatters';
-import { countElapsedMinutes, formatTime } from '../../../shared/utils/dates';
+import { formatTime } from '../../../shared/utils/dates';
 import { joinDetails } from '../../../shared/utils/text';
 import { layout } from '../../../styles/layout';
 import { spacing } from '../../../styles/theme';
@@ -29,10 +26,7 @@ interface AppointmentRowProps {
 function Row({ appointment, doctorName, onOpen }: AppointmentRowProps) {
   const { status, token, patientName, startsAt, paymentState } = appointment;
   const nextAction = NEXT_ACTIONS[status];
-  const statusStart = getStatusStart(appointment);
-  const elapsedMinutes = useServerClock(nowMs =>
-    statusStart === null ? null : countElapsedMinutes(statusStart, nowMs),
-  );
+  const elapsedMinutes = useElapsedMinutes(appointment);
   const isPaymentRelevant = paymentState !== 'unpaid' || status === 'done';
 
   return (
