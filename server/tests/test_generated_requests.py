@@ -69,6 +69,7 @@ EXAMPLES_BY_NAME = {
     "exitPin": "1234",
     "ifsc": "HDFC0001234",
     "phone": "9822012345",
+    "value": "clinic@examplebank",
 }
 
 

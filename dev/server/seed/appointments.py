@@ -144,7 +144,7 @@ class DoctorDay:
 
 
 def list_patient_ids(doctor: Doctor) -> list[UUID]:
-    """Children see the paediatrician; the other two doctors share the adults."""
+    """The paediatrician has the children. The other two start at opposite ends of the adults."""
     is_child = Patient.birth_year > get_today().year - ADULT_AGE
     patient_ids = list(
         db.session.scalars(

@@ -6,6 +6,7 @@ gunicorn's master process imports this module before gevent patches it: keep it 
 
 import json
 import logging
+import re
 import traceback
 from collections.abc import Mapping
 from contextvars import ContextVar
@@ -14,8 +15,14 @@ from datetime import UTC, datetime
 
 current_request_id: ContextVar[str | None] = ContextVar("current_request_id", default=None)
 
-# The keys under which Celery passes an exception's text and a task's result to a log message.
-CELERY_TEXT_KEYS = ("exc", "return_value")
+# The keys under which Celery passes the `repr` of an exception or a task's result to a message.
+CELERY_REPR_KEYS = ("exc", "return_value")
+REPR_TYPE_PATTERN = re.compile(r"(?:Retry in [\d.]+s: )?(\w+)\(")
+
+
+def redact_repr(text: object) -> str:
+    match = REPR_TYPE_PATTERN.match(str(text))
+    return match[1] if match else "[redacted]"
 
 
 def redact_arguments(record: logging.LogRecord) -> logging.LogRecord:
@@ -26,7 +33,7 @@ def redact_arguments(record: logging.LogRecord) -> logging.LogRecord:
     redacted.msg = redact_value(record.msg)
     if isinstance(record.args, Mapping):
         redacted.args = {
-            key: "[redacted]" if key in CELERY_TEXT_KEYS else redact_value(value)
+            key: redact_repr(value) if key in CELERY_REPR_KEYS else redact_value(value)
             for key, value in record.args.items()
         }
     elif record.args:

@@ -3,6 +3,7 @@ import logging
 
 import pytest
 from celery.app.trace import LOG_FAILURE
+from celery.exceptions import Retry
 
 from baari.core.logs import JsonFormatter
 from baari.patient_records import search
@@ -74,9 +75,17 @@ def test_exception_argument_is_logged_as_its_type(read_log):
     assert read_log()[0]["message"] == "send failed: ValueError"
 
 
-def test_task_failure_is_logged_without_its_exception_text(read_log):
-    context = {"name": "send", "id": "1", "description": "raised", "exc": "asha@example.com"}
+@pytest.mark.parametrize(
+    ("exception_text", "expected"),
+    [
+        ("SMTPRecipientsRefused({'asha@example.com': 550})", "SMTPRecipientsRefused"),
+        (str(Retry(exc=ValueError("asha@example.com"), when=5)), "ValueError"),
+        ("asha@example.com", "[redacted]"),
+    ],
+)
+def test_task_failure_is_logged_without_its_exception_text(read_log, exception_text, expected):
+    context = {"name": "send", "id": "1", "description": "raised", "exc": exception_text}
 
     logger.error(LOG_FAILURE, context)
 
-    assert read_log()[0]["message"] == "Task send[1] raised: [redacted]"
+    assert read_log()[0]["message"] == f"Task send[1] raised: {expected}"
