@@ -11,7 +11,6 @@ import { useCurrentMember } from '../../../contexts/CurrentMemberContext';
 import { useDeviceServices } from '../../../contexts/DeviceServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { layout } from '../../../styles/layout';
-import { spacing } from '../../../styles/theme';
 import { buildRecoveryCodesHtml } from '../recoveryCodesDocument';
 
 interface RecoveryCodeListProps {
@@ -54,7 +53,27 @@ export function RecoveryCodeList({
     <ScrollScreen
       header={header}
       footer={
-        <Button label={t('account.recoveryCodes.done')} onPress={onDone} />
+        <>
+          <View style={layout.row}>
+            <Button
+              label={t('account.recoveryCodes.share')}
+              icon="printer-outline"
+              variant="secondary"
+              isCompact
+              onPress={shareCodes}
+              style={layout.fill}
+            />
+            <Button
+              label={t('account.recoveryCodes.copy')}
+              icon="content-copy"
+              variant="secondary"
+              isCompact
+              onPress={copyCodes}
+              style={layout.fill}
+            />
+          </View>
+          <Button label={t('account.recoveryCodes.done')} onPress={onDone} />
+        </>
       }
     >
       <Notice tone="warning" message={t('account.recoveryCodes.keepSafe')} />
@@ -72,29 +91,11 @@ export function RecoveryCodeList({
           </AppText>
         ))}
       </Card>
-      <View style={layout.row}>
-        <Button
-          label={t('account.recoveryCodes.share')}
-          icon="printer-outline"
-          variant="secondary"
-          isCompact
-          onPress={shareCodes}
-          style={layout.fill}
-        />
-        <Button
-          label={t('account.recoveryCodes.copy')}
-          icon="content-copy"
-          variant="secondary"
-          isCompact
-          onPress={copyCodes}
-          style={layout.fill}
-        />
-      </View>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  codes: { gap: spacing.sm },
+  codes: { gap: 6 },
   code: { letterSpacing: 1.5 },
 });
