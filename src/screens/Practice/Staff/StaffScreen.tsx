@@ -10,6 +10,7 @@ import { useListStaffQuery } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
 import { InvitationSheet } from './components/InvitationSheet';
 import { MemberSheet } from './components/MemberSheet';
+import { type ResetCode, ResetCodeSheet } from './components/ResetCodeSheet';
 import { StaffRoster } from './components/StaffRoster';
 
 export function StaffScreen({ navigation }: ScreenProps<'Staff'>) {
@@ -17,6 +18,7 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>) {
   const isOffline = useIsOffline();
   const staffQuery = useListStaffQuery();
   const [openId, setOpenId] = useState<string>();
+  const [resetCode, setResetCode] = useState<ResetCode>();
   const openMember = staffQuery.data?.items.find(({ id }) => id === openId);
   const openInvitation = staffQuery.data?.invitations.find(
     ({ id }) => id === openId,
@@ -41,9 +43,21 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>) {
           </>
         )}
       </QueryView>
-      {openMember && <MemberSheet member={openMember} onClose={closeSheet} />}
+      {openMember && (
+        <MemberSheet
+          member={openMember}
+          onReset={setResetCode}
+          onClose={closeSheet}
+        />
+      )}
       {openInvitation && (
         <InvitationSheet invitation={openInvitation} onClose={closeSheet} />
+      )}
+      {resetCode && (
+        <ResetCodeSheet
+          {...resetCode}
+          onClose={() => setResetCode(undefined)}
+        />
       )}
     </Screen>
   );

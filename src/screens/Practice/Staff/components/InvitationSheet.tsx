@@ -22,8 +22,7 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
   const runAction = useRequestAction();
   const [resendInvitation, { isLoading: isResending }] =
     useResendInvitationMutation();
-  const [revokeInvitation, { isLoading: isRevoking }] =
-    useRevokeInvitationMutation();
+  const [revokeInvitation] = useRevokeInvitationMutation();
 
   function resendEmail() {
     runAction({
@@ -34,6 +33,7 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
   }
 
   function confirmRevocation() {
+    onClose();
     runAction({
       confirmation: {
         title: t('account.invitation.revokeTitle'),
@@ -41,8 +41,7 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
         confirmLabel: t('account.invitation.revoke'),
         isDestructive: true,
       },
-      sendRequest: () =>
-        revokeInvitation({ invitationId }).unwrap().then(onClose),
+      sendRequest: () => revokeInvitation({ invitationId }).unwrap(),
       successMessage: t('account.invitation.revoked'),
     });
   }
@@ -69,7 +68,7 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
           detail={t('account.invitation.revokeDetail')}
           icon="email-remove-outline"
           tone="error"
-          isBusy={isRevoking}
+
           onPress={confirmRevocation}
         />
       </RowCard>

@@ -14,21 +14,22 @@ import {
 } from '../../../../services/api';
 import { getDisplayName } from '../staffList';
 import { ActionRow } from './ActionRow';
-import { ResetCodeSheet } from './ResetCodeSheet';
+import type { ResetCode } from './ResetCodeSheet';
 import { RoleSheet } from './RoleSheet';
 
 interface MemberSheetProps {
   member: StaffMemberView;
+  onReset(resetCode: ResetCode): void;
   onClose(): void;
 }
 
-export function MemberSheet({ member, onClose }: MemberSheetProps) {
+export function MemberSheet({ member, onReset, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const runAction = useRequestAction();
   const [isChangingRole, setIsChangingRole] = useState(false);
-  const [deactivateMember, deactivation] = useDeactivateStaffMemberMutation();
+  const [deactivateMember] = useDeactivateStaffMemberMutation();
   const [reactivateMember, reactivation] = useReactivateStaffMemberMutation();
-  const [resetAuthenticator, reset] = useResetStaffAuthenticatorMutation();
+  const [resetAuthenticator] = useResetStaffAuthenticatorMutation();
   const staffId = member.id;
   const name = getDisplayName(member);
   const isSelf = useCurrentMember().id === staffId;
@@ -46,16 +47,21 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
   }
 
   function confirmReset() {
+    onClose();
     runAction({
       confirmation: buildConfirmation('reset'),
-      sendRequest: () => resetAuthenticator({ staffId }).unwrap(),
+      async sendRequest() {
+        const { code } = await resetAuthenticator({ staffId }).unwrap();
+        onReset({ name, code });
+      },
     });
   }
 
   function confirmDeactivation() {
+    onClose();
     runAction({
       confirmation: buildConfirmation('deactivate'),
-      sendRequest: () => deactivateMember({ staffId }).unwrap().then(onClose),
+      sendRequest: () => deactivateMember({ staffId }).unwrap(),
       successMessage: t('account.staff.deactivate.done', { name }),
     });
   }
@@ -67,11 +73,6 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
     });
   }
 
-  if (reset.data) {
-    return (
-      <ResetCodeSheet name={name} code={reset.data.code} onClose={onClose} />
-    );
-  }
   if (isChangingRole) {
     return <RoleSheet member={member} onClose={onClose} />;
   }
@@ -95,7 +96,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
             title={t('account.staff.reset.action')}
             detail={t('account.staff.reset.detail')}
             icon="cellphone-key"
-            isBusy={reset.isLoading}
+
             onPress={confirmReset}
           />
         )}
@@ -106,7 +107,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
             icon="account-off-outline"
             tone="error"
             unavailableReason={lastAdminReason}
-            isBusy={deactivation.isLoading}
+
             onPress={confirmDeactivation}
           />
         ) : (

@@ -8,9 +8,12 @@ import { useDeviceServices } from '../../../../contexts/DeviceServicesContext';
 import { useToast } from '../../../../contexts/ToastContext';
 import { colors, radii, spacing } from '../../../../styles/theme';
 
-interface ResetCodeSheetProps {
+export interface ResetCode {
   name: string;
   code: string;
+}
+
+interface ResetCodeSheetProps extends ResetCode {
   onClose(): void;
 }
 
