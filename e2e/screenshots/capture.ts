@@ -56,3 +56,24 @@ export async function failRequests(page: Page, urlPattern: string) {
     }),
   );
 }
+
+/** Captures a small phone at 130 % text. The page keeps the larger text afterwards. */
+export async function captureLargeText(page: Page, name: string) {
+  await page.evaluate(() => {
+    const elements = [
+      ...document.querySelectorAll<HTMLElement>('[dir], input'),
+    ];
+    const styles = elements.map(element => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    });
+    for (const { element, fontFamily, fontSize, lineHeight } of styles) {
+      // Icons are text too, but a phone does not scale them.
+      if (fontFamily.includes('Anek')) {
+        element.style.fontSize = `calc(${fontSize} * 1.3)`;
+        element.style.lineHeight = `calc(${lineHeight} * 1.3)`;
+      }
+    }
+  });
+  await captureScreen(page, `${name}-large-text`, PHONES.slice(0, 1));
+}
