@@ -130,7 +130,7 @@ test('profile and photos', async ({ page, clinic }) => {
   await findButton(page, 'Close').click();
   await failRequests(page, '**/clinic/photos');
   await addPhotos(page, 1);
-  await expect(findButton(page, 'Retry')).toBeVisible();
+  await expect(findButton(page, 'Retry Image 1')).toBeVisible();
   await stallRequests(page, '**/clinic/photos');
   await addPhotos(page, 1);
   await captureScreen(page, 'photos-uploading');

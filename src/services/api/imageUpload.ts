@@ -3,13 +3,16 @@ import type { ApiError } from './apiError';
 import type { ApiDependencies } from './baseApi';
 import { toRequestError } from './requestError';
 
-const UPLOAD_TIMEOUT_MS = 5 * 60_000;
+/** Android applies it to the whole request. It allows 15 MB at about 200 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+
+export type UploadFields = Record<string, string | boolean>;
 
 interface ImageUpload {
   path: string;
   /** Sent as the part `file`. */
   image: LocalImage;
-  fields?: Record<string, string | boolean>;
+  fields?: UploadFields;
   /** Aborting it cancels the upload, which then rejects. */
   signal?: AbortSignal;
   /** `fraction` runs from 0 to 1. */

@@ -11,6 +11,7 @@ import practice from './en/practice.json';
 import queue from './en/queue.json';
 import records from './en/records.json';
 import today from './en/today.json';
+import uploads from './en/uploads.json';
 
 const translation = {
   account,
@@ -23,6 +24,7 @@ const translation = {
   queue,
   records,
   today,
+  uploads,
   // One message per API error code; `getErrorMessage` fails to compile without it.
   errors: {
     ...account.errors,

@@ -23,9 +23,13 @@ import { createTextField } from '../../../shared/validation/fields';
 import { layout } from '../../../styles/layout';
 import { CameraCapture } from './components/CameraCapture';
 import { ImageSources } from './components/ImageSources';
-import { UploadRow } from './components/UploadRow';
-import { useImageIntake } from './useImageIntake';
-import { isInProgress, type Upload, useUploadQueue } from './useUploadQueue';
+import { UploadList } from '../../../components/uploads/UploadList';
+import { useImageIntake } from '../../../hooks/useImageIntake';
+import {
+  isInProgress,
+  type Upload,
+  useUploadQueue,
+} from '../../../hooks/useUploadQueue';
 
 const MAX_IMAGE_COUNT = 10;
 
@@ -46,7 +50,7 @@ export function AttachReportScreen({
   } = route.params.appointment;
   const { t } = useTranslation();
   const showToast = useToast();
-  const queue = useUploadQueue(appointmentId);
+  const queue = useUploadQueue(`/appointments/${appointmentId}/reports`);
   const intake = useImageIntake(queue.addUpload);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const form = useForm({
@@ -160,20 +164,7 @@ export function AttachReportScreen({
           intake={intake}
           onOpenCamera={() => setIsCameraOpen(true)}
         />
-        {uploads.length > 0 && (
-          <RowCard>
-            {uploads.map((upload, index) => (
-              <UploadRow
-                key={upload.id}
-                upload={upload}
-                position={index + 1}
-                onCancel={() => queue.cancelUpload(upload)}
-                onRetry={() => startUploads([upload])}
-                onRemove={() => queue.removeUpload(upload)}
-              />
-            ))}
-          </RowCard>
-        )}
+        <UploadList queue={queue} onRetry={upload => startUploads([upload])} />
       </Section>
       <FormTextField
         control={form.control}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/common/EmptyState';
 import type { PatientSummary, RecallView } from '../../../services/api';
-import { CardList } from './CardList';
+import { CardList } from '../../../components/common/CardList';
 import { RecallRow } from './RecallRow';
 import { RecallSheet } from './RecallSheet';
 

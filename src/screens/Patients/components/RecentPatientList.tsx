@@ -5,7 +5,7 @@ import { PatientRow } from '../../../components/patients/PatientRow';
 import { useToday } from '../../../hooks/useServerClock';
 import type { RecentPatient } from '../../../services/api';
 import { formatDate } from '../../../shared/utils/dates';
-import { CardList } from './CardList';
+import { CardList } from '../../../components/common/CardList';
 
 interface RecentPatientListProps {
   patients: RecentPatient[];

@@ -18,7 +18,7 @@ import {
   useDeleteDepartmentMutation,
   useListDepartmentsQuery,
 } from '../../../services/api';
-import { CardList } from '../components/CardList';
+import { CardList } from '../../../components/common/CardList';
 import { DepartmentSheet } from './DepartmentSheet';
 
 export function DepartmentsScreen() {

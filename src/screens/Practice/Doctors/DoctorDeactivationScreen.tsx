@@ -14,7 +14,7 @@ import {
 } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
 import { BookingRow } from '../components/BookingRow';
-import { CardList } from '../components/CardList';
+import { CardList } from '../../../components/common/CardList';
 import { ListFooter } from '../components/ListFooter';
 
 /** Lists the doctor's upcoming bookings, before the deactivation and after it. */

@@ -13,7 +13,7 @@ import { type DoctorView, useListDoctorsQuery } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
 import { formatPaise } from '../../../shared/utils/money';
 import { joinDetails } from '../../../shared/utils/text';
-import { CardList } from '../components/CardList';
+import { CardList } from '../../../components/common/CardList';
 
 function sortActiveFirst(doctors: DoctorView[]): DoctorView[] {
   return [

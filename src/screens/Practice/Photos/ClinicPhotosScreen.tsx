@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { RowCard } from '../../../components/common/Card';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
@@ -10,26 +9,36 @@ import { ScrollScreen } from '../../../components/common/ScrollScreen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { useListClinicPhotosQuery } from '../../../services/api';
+import {
+  type ClinicPhotoView,
+  useListClinicPhotosQuery,
+} from '../../../services/api';
 import { QueryScreen } from '../components/QueryScreen';
 import { PhotoGrid } from './components/PhotoGrid';
-import { PhotoUploadRow } from './components/PhotoUploadRow';
+import { UploadList } from '../../../components/uploads/UploadList';
 import { MAX_PHOTO_COUNT } from './photoLimits';
-import { usePhotoUploads } from './usePhotoUploads';
+import { useImageIntake } from '../../../hooks/useImageIntake';
+import { useUploadQueue } from '../../../hooks/useUploadQueue';
+import { appendCachedPhoto } from '../../../services/api/cache/practice';
+import { useAppDispatch } from '../../../shared/redux/hooks';
 
 export function ClinicPhotosScreen() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
   const photosQuery = useListClinicPhotosQuery();
   const pullToRefresh = usePullToRefresh(photosQuery.refetch);
-  const {
-    uploads,
-    isPicking,
-    rejectionMessage,
-    addPhotos,
-    sendUpload,
-    discardUpload,
-  } = usePhotoUploads();
+  const queue = useUploadQueue<ClinicPhotoView>(
+    '/clinic/photos',
+    (upload, photo) => {
+      dispatch(appendCachedPhoto(photo));
+      queue.removeUpload(upload);
+    },
+  );
+  const intake = useImageIntake(image =>
+    queue.startUpload(queue.addUpload(image)),
+  );
+  const { uploads } = queue;
   useDiscardGuard(uploads.length > 0);
   const photoCount = photosQuery.data?.items.length ?? 0;
   const remainingCount = MAX_PHOTO_COUNT - photoCount - uploads.length;
@@ -45,16 +54,16 @@ export function ClinicPhotosScreen() {
   );
   const footer = (
     <>
-      <Notice message={rejectionMessage} />
+      <Notice message={intake.errorMessage} />
       {remainingCount <= 0 && (
         <Notice tone="neutral" message={t('errors.photo_limit_reached')} />
       )}
       <Button
         icon="image-plus"
         label={t('practice.photos.add')}
-        isBusy={isPicking}
+        isBusy={intake.isPreparing}
         isDisabled={isOffline || remainingCount <= 0}
-        onPress={() => addPhotos(remainingCount)}
+        onPress={() => intake.pickImages(remainingCount)}
       />
     </>
   );
@@ -67,18 +76,7 @@ export function ClinicPhotosScreen() {
           footer={footer}
           pullToRefresh={pullToRefresh}
         >
-          {uploads.length > 0 && (
-            <RowCard>
-              {uploads.map(upload => (
-                <PhotoUploadRow
-                  key={upload.id}
-                  upload={upload}
-                  onRetry={() => sendUpload(upload)}
-                  onDiscard={() => discardUpload(upload)}
-                />
-              ))}
-            </RowCard>
-          )}
+          <UploadList queue={queue} onRetry={queue.startUpload} />
           {items.length > 0 && (
             <>
               <PhotoGrid photos={items} />

@@ -18,7 +18,7 @@ import {
 import { getErrorMessage } from '../../../shared/i18n/errorMessages';
 import type { ScreenProps } from '../../../shared/navigation';
 import { BookingRow } from '../components/BookingRow';
-import { CardList } from '../components/CardList';
+import { CardList } from '../../../components/common/CardList';
 import { ListFooter } from '../components/ListFooter';
 import { RequestSummary } from './components/RequestSummary';
 import { SkippedSlots } from './components/SkippedSlots';

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { FormSegmentedField } from '../../../components/common/FormSegmentedField';
 import { FormTextField } from '../../../components/common/FormTextField';
-import { QueryView } from '../../../components/common/QueryView';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
@@ -14,7 +13,6 @@ import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { type Doctor, useDoctors } from '../../../hooks/useDoctors';
 import { useToday } from '../../../hooks/useServerClock';
-import { useListDoctorsQuery } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
   buildDefaultValues,
@@ -25,7 +23,7 @@ import {
   ISO_WEEKDAYS,
 } from './bulkSlotForm';
 import { CheckboxChips } from './components/CheckboxChips';
-import { NoDoctorsState } from './components/NoDoctorsState';
+import { NoDoctorsState } from '../../../components/doctors/NoDoctorsState';
 import { RangeFields } from './components/RangeFields';
 
 interface BulkSlotsFormProps extends ScreenProps<'BulkSlots'> {
@@ -132,7 +130,6 @@ function BulkSlotsForm({
 
 export function BulkSlotsScreen(props: ScreenProps<'BulkSlots'>) {
   const { t } = useTranslation();
-  const doctorsQuery = useListDoctorsQuery();
   const doctors = useDoctors().filter(({ active }) => active);
   if (doctors.length > 0) {
     return <BulkSlotsForm {...props} doctors={doctors} />;
@@ -145,7 +142,7 @@ export function BulkSlotsScreen(props: ScreenProps<'BulkSlots'>) {
         />
       }
     >
-      <QueryView query={doctorsQuery}>{() => <NoDoctorsState />}</QueryView>
+      <NoDoctorsState />
     </Screen>
   );
 }

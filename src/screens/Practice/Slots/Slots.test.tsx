@@ -78,6 +78,16 @@ describe('day grid', () => {
     server.state.doctors = [];
     await openPracticeTile('Slots');
 
+    expect(await screen.findByText('No doctors yet')).toBeOnTheScreen();
+  });
+
+  it('asks for a doctor first when all are deactivated', async () => {
+    server.state.doctors = server.state.doctors.map(doctor => ({
+      ...doctor,
+      active: false,
+    }));
+    await openPracticeTile('Slots');
+
     expect(await screen.findByText('No active doctors')).toBeOnTheScreen();
   });
 });

@@ -13,15 +13,11 @@ import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { type Doctor, useDoctors } from '../../../hooks/useDoctors';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useToday } from '../../../hooks/useServerClock';
-import {
-  type BulkAction,
-  useListDoctorsQuery,
-  useListSlotsQuery,
-} from '../../../services/api';
+import { type BulkAction, useListSlotsQuery } from '../../../services/api';
 import { layout } from '../../../styles/layout';
 import { spacing } from '../../../styles/theme';
 import { ListFooter } from '../components/ListFooter';
-import { NoDoctorsState } from './components/NoDoctorsState';
+import { NoDoctorsState } from '../../../components/doctors/NoDoctorsState';
 import { SlotGrid } from './components/SlotGrid';
 
 function DoctorDay({ doctor, date }: { doctor: Doctor; date: string }) {
@@ -90,7 +86,6 @@ export function SlotsScreen() {
   const { t } = useTranslation();
   const [date, setDate] = useState(useToday());
   const [pickedDoctorId, setPickedDoctorId] = useState<string | null>(null);
-  const doctorsQuery = useListDoctorsQuery();
   const doctors = useDoctors().filter(({ active }) => active);
   const doctor = doctors.find(({ id }) => id === pickedDoctorId) ?? doctors[0];
 
@@ -102,27 +97,23 @@ export function SlotsScreen() {
         </ScreenHeader>
       }
     >
-      <QueryView query={doctorsQuery}>
-        {() =>
-          doctor ? (
-            <>
-              <View style={styles.doctors}>
-                <FilterChips
-                  options={doctors.map(({ id, shortName }) => ({
-                    value: id,
-                    label: shortName,
-                  }))}
-                  value={doctor.id}
-                  onChange={setPickedDoctorId}
-                />
-              </View>
-              <DoctorDay doctor={doctor} date={date} />
-            </>
-          ) : (
-            <NoDoctorsState />
-          )
-        }
-      </QueryView>
+      {doctor ? (
+        <>
+          <View style={styles.doctors}>
+            <FilterChips
+              options={doctors.map(({ id, shortName }) => ({
+                value: id,
+                label: shortName,
+              }))}
+              value={doctor.id}
+              onChange={setPickedDoctorId}
+            />
+          </View>
+          <DoctorDay doctor={doctor} date={date} />
+        </>
+      ) : (
+        <NoDoctorsState />
+      )}
     </Screen>
   );
 }

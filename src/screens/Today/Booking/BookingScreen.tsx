@@ -27,7 +27,7 @@ import { calculateGstPaise, formatPaise } from '../../../shared/utils/money';
 import { joinDetails } from '../../../shared/utils/text';
 import { layout } from '../../../styles/layout';
 import { DoctorPicker } from './components/DoctorPicker';
-import { NoDoctorsState } from './components/NoDoctorsState';
+import { NoDoctorsState } from '../../../components/doctors/NoDoctorsState';
 import { PatientPicker } from './components/PatientPicker';
 import { SlotLossNotice } from './components/SlotLossNotice';
 import { SlotPicker } from './components/SlotPicker';

@@ -16,7 +16,7 @@ import type { CameraHandle } from '../../../../services/device/DeviceServices';
 import { layout } from '../../../../styles/layout';
 import { colors, radii, spacing } from '../../../../styles/theme';
 import { useCameraPermission } from '../useCameraPermission';
-import type { ImageIntake } from '../useImageIntake';
+import type { ImageIntake } from '../../../../hooks/useImageIntake';
 
 interface CameraCaptureProps {
   patientName: string;

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Notice } from '../../../../components/common/Notice';
-import { useDeviceServices } from '../../../../contexts/DeviceServicesContext';
 import { layout } from '../../../../styles/layout';
-import type { ImageIntake } from '../useImageIntake';
+import type { ImageIntake } from '../../../../hooks/useImageIntake';
 
 interface ImageSourcesProps {
   /** How many more images fit. */
@@ -21,7 +20,6 @@ export function ImageSources({
   onOpenCamera,
 }: ImageSourcesProps) {
   const { t } = useTranslation();
-  const { images } = useDeviceServices();
   const isFull = remainingCount === 0;
   return (
     <>
@@ -40,12 +38,7 @@ export function ImageSources({
           variant="secondary"
           isBusy={intake.isPreparing}
           isDisabled={isFull}
-          onPress={() =>
-            intake.addImages(
-              () => images.pickImages(remainingCount),
-              t('records.attach.galleryFailed'),
-            )
-          }
+          onPress={() => intake.pickImages(remainingCount)}
           style={layout.fill}
         />
       </View>

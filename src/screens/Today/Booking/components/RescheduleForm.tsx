@@ -27,7 +27,7 @@ import { formatDateTime } from '../../../../shared/utils/dates';
 import { joinDetails } from '../../../../shared/utils/text';
 import { useSlotSelection } from '../useSlotSelection';
 import { DoctorPicker } from './DoctorPicker';
-import { NoDoctorsState } from './NoDoctorsState';
+import { NoDoctorsState } from '../../../../components/doctors/NoDoctorsState';
 import { SlotLossNotice } from './SlotLossNotice';
 import { SlotPicker } from './SlotPicker';
 import { SlotSelectionHeader } from './SlotSelectionHeader';

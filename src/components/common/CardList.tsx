@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardSegment } from '../../../components/common/Card';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { layout } from '../../../styles/layout';
-import { spacing } from '../../../styles/theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/theme';
+import { CardSegment } from './Card';
 
 interface CardListProps<Item> {
   items: Item[];
@@ -15,13 +15,14 @@ interface CardListProps<Item> {
   onRefresh(): Promise<unknown>;
 }
 
-/** A virtualised list that looks like one card. */
+/** A virtualised list that looks like one `RowCard`. */
 export function CardList<Item extends { id: string }>({
   items,
   header,
   renderRow,
   onRefresh,
 }: CardListProps<Item>) {
+  const pullToRefresh = usePullToRefresh(onRefresh);
   return (
     <FlashList
       data={items}
@@ -34,9 +35,12 @@ export function CardList<Item extends { id: string }>({
       ListHeaderComponent={
         <View style={header ? styles.header : styles.spacer}>{header}</View>
       }
+      // New rows arrive at the top, and must not be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={layout.list}
-      {...usePullToRefresh(onRefresh)}
+      {...pullToRefresh}
     />
   );
 }

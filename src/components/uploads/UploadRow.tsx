@@ -1,15 +1,15 @@
 import { Image, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../../components/common/AppText';
-import { Avatar } from '../../../../components/common/Avatar';
-import { IconButton } from '../../../../components/common/IconButton';
-import { ProgressBar } from '../../../../components/common/ProgressBar';
-import { toMegabytes } from '../../../../services/device/imagePreparation';
-import { t } from '../../../../shared/i18n';
-import { getErrorMessage } from '../../../../shared/i18n/errorMessages';
-import { layout } from '../../../../styles/layout';
-import { colors, radii, spacing } from '../../../../styles/theme';
-import { isInProgress, type Upload } from '../useUploadQueue';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { IconButton } from '../common/IconButton';
+import { ProgressBar } from '../common/ProgressBar';
+import { toMegabytes } from '../../services/device/imagePreparation';
+import { t } from '../../shared/i18n';
+import { getErrorMessage } from '../../shared/i18n/errorMessages';
+import { layout } from '../../styles/layout';
+import { colors, radii, spacing } from '../../styles/theme';
+import { isInProgress, type Upload } from '../../hooks/useUploadQueue';
 
 const PREVIEW_SIZE = 52;
 
@@ -25,19 +25,19 @@ interface UploadRowProps {
 function describeUpload({ status, image, progress, error }: Upload): string {
   switch (status) {
     case 'ready':
-      return t('records.attach.megabytes', {
+      return t('uploads.megabytes', {
         size: toMegabytes(image.sizeBytes),
       });
     case 'failed':
       return getErrorMessage(error);
     case 'uploading':
       return progress < 1
-        ? t('records.attach.status.uploading', {
+        ? t('uploads.status.uploading', {
             percent: Math.floor(progress * 100),
           })
-        : t('records.attach.status.saving');
+        : t('uploads.status.saving');
     default:
-      return t(`records.attach.status.${status}`);
+      return t(`uploads.status.${status}`);
   }
 }
 
@@ -49,9 +49,9 @@ export function UploadRow({
   onRemove,
 }: UploadRowProps) {
   const { status, progress } = upload;
-  const image = t('records.attach.image', { number: position });
+  const image = t('uploads.image', { number: position });
   const canRetry = status === 'failed' || status === 'cancelled';
-  // Once the last byte is sent, the server stores the report even if the request is aborted.
+  // Once the last byte is sent, the server stores the image even if the request is aborted.
   const canCancel = isInProgress(upload) && progress < 1;
 
   return (
@@ -81,7 +81,7 @@ export function UploadRow({
       {canCancel && (
         <IconButton
           icon="close"
-          label={t('records.attach.cancelFor', { image })}
+          label={t('uploads.cancelFor', { image })}
           onPress={onCancel}
         />
       )}
@@ -89,14 +89,14 @@ export function UploadRow({
         <IconButton
           icon="refresh"
           color="primary"
-          label={t('records.attach.retryFor', { image })}
+          label={t('uploads.retryFor', { image })}
           onPress={onRetry}
         />
       )}
       {(canRetry || status === 'ready') && (
         <IconButton
           icon="trash-can-outline"
-          label={t('records.attach.removeFor', { image })}
+          label={t('uploads.removeFor', { image })}
           onPress={onRemove}
         />
       )}

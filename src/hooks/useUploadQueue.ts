@@ -1,18 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
-import { useDeviceServices } from '../../../contexts/DeviceServicesContext';
-import type { ReportUpload } from '../../../services/api';
-import { uploadImage } from '../../../services/api/imageUpload';
-import type { LocalImage } from '../../../services/device/DeviceServices';
-import { useAppDispatch } from '../../../shared/redux/hooks';
-
-export type ReportDetails = Required<
-  Pick<ReportUpload, 'caption' | 'sharedWithPatient'>
->;
+import { useDeviceServices } from '../contexts/DeviceServicesContext';
+import { type UploadFields, uploadImage } from '../services/api/imageUpload';
+import type { LocalImage } from '../services/device/DeviceServices';
+import { useAppDispatch } from '../shared/redux/hooks';
 
 export interface Upload {
-  /** The report's id. Every attempt sends the same one, so a retry makes no duplicate. */
+  /** The id of the resource that the upload creates. Every attempt sends the same one, so a retry makes no duplicate. */
   id: string;
   image: LocalImage;
   status:
@@ -26,8 +21,11 @@ export function isInProgress({ status }: Upload): boolean {
   return status === 'queued' || status === 'uploading';
 }
 
-/** Uploads one image at a time. It owns the files that it is given, and deletes each. */
-export function useUploadQueue(appointmentId: string) {
+/** POSTs one image at a time to `path`. It owns the files that it is given, and deletes each. */
+export function useUploadQueue<Result>(
+  path: string,
+  onUploaded?: (upload: Upload, result: Result) => void,
+) {
   const dispatch = useAppDispatch();
   const { images, crashReporter } = useDeviceServices();
   const [uploads, setUploads] = useState<Upload[]>([]);
@@ -36,8 +34,9 @@ export function useUploadQueue(appointmentId: string) {
   const lastUploadRef = useRef(Promise.resolve());
 
   function deleteFile(image: LocalImage) {
-    ownedFiles.delete(image);
-    images.deleteImage(image).catch(crashReporter.captureError);
+    if (ownedFiles.delete(image)) {
+      images.deleteImage(image).catch(crashReporter.captureError);
+    }
   }
 
   useEffect(
@@ -59,26 +58,28 @@ export function useUploadQueue(appointmentId: string) {
   }
 
   async function sendUpload(
-    { id, image }: Upload,
-    details: ReportDetails,
+    upload: Upload,
+    fields: UploadFields,
     signal: AbortSignal,
   ) {
+    const { id, image } = upload;
     if (signal.aborted) {
       return;
     }
     updateUpload(id, { status: 'uploading' });
     try {
-      await dispatch(
-        uploadImage({
-          path: `/appointments/${appointmentId}/reports`,
+      const result = await dispatch(
+        uploadImage<Result>({
+          path,
           image,
-          fields: { id, ...details },
+          fields: { id, ...fields },
           signal,
           onProgress: progress => updateUpload(id, { progress }),
         }),
       );
       updateUpload(id, { status: 'uploaded' });
       deleteFile(image);
+      onUploaded?.(upload, result);
     } catch (error) {
       if (!signal.aborted) {
         updateUpload(id, { status: 'failed', error });
@@ -88,7 +89,7 @@ export function useUploadQueue(appointmentId: string) {
 
   return {
     uploads,
-    addUpload(image: LocalImage) {
+    addUpload(image: LocalImage): Upload {
       const upload: Upload = {
         id: generateUuid(),
         image,
@@ -97,8 +98,9 @@ export function useUploadQueue(appointmentId: string) {
       };
       ownedFiles.add(image);
       setUploads(current => [...current, upload]);
+      return upload;
     },
-    startUpload(upload: Upload, details: ReportDetails) {
+    startUpload(upload: Upload, fields: UploadFields = {}) {
       const controller = new AbortController();
       controllers.set(upload.id, controller);
       updateUpload(upload.id, {
@@ -107,7 +109,7 @@ export function useUploadQueue(appointmentId: string) {
         error: undefined,
       });
       lastUploadRef.current = lastUploadRef.current.then(() =>
-        sendUpload(upload, details, controller.signal),
+        sendUpload(upload, fields, controller.signal),
       );
     },
     cancelUpload({ id }: Upload) {
@@ -120,3 +122,5 @@ export function useUploadQueue(appointmentId: string) {
     },
   };
 }
+
+export type UploadQueue = ReturnType<typeof useUploadQueue>;

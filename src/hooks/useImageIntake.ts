@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeviceServices } from '../../../contexts/DeviceServicesContext';
-import type { LocalImage } from '../../../services/device/DeviceServices';
+import { useDeviceServices } from '../contexts/DeviceServicesContext';
+import type { LocalImage } from '../services/device/DeviceServices';
 import {
   findImageRejection,
   shrinkImage,
   toMegabytes,
-} from '../../../services/device/imagePreparation';
+} from '../services/device/imagePreparation';
 
 /** Checks and resizes new images. It passes each usable one to `onAccept`, and deletes the others. */
 export function useImageIntake(onAccept: (image: LocalImage) => void) {
@@ -33,7 +33,7 @@ export function useImageIntake(onAccept: (image: LocalImage) => void) {
     const rejection = findImageRejection(original);
     if (rejection) {
       discardImage(original);
-      return t(`records.attach.rejections.${rejection}`, {
+      return t(`uploads.rejections.${rejection}`, {
         size: toMegabytes(original.sizeBytes),
       });
     }
@@ -43,7 +43,7 @@ export function useImageIntake(onAccept: (image: LocalImage) => void) {
       return null;
     } catch {
       discardImage(original);
-      return t('records.attach.rejections.unreadable');
+      return t('uploads.rejections.unreadable');
     }
   }
 
@@ -68,7 +68,14 @@ export function useImageIntake(onAccept: (image: LocalImage) => void) {
     setIsPreparing(false);
   }
 
-  return { addImages, isPreparing, errorMessage };
+  function pickImages(maxImageCount: number) {
+    addImages(
+      () => images.pickImages(maxImageCount),
+      t('uploads.galleryFailed'),
+    );
+  }
+
+  return { addImages, pickImages, isPreparing, errorMessage };
 }
 
 export type ImageIntake = ReturnType<typeof useImageIntake>;
