@@ -20,7 +20,12 @@ export default defineConfig({
     launchOptions,
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['screenshots/**', 'benchmark/**'],
+    },
+    { name: 'benchmark', testDir: 'e2e/benchmark', workers: 1 },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   webServer: [
