@@ -15,6 +15,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 // The library's own mock renders a closed sheet's content, so load its source.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
+// The test renderer has no native views, and the sheet warns about each missing handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -1,5 +1,11 @@
 import { executeSql } from './support/backend';
-import { expect, findButton, openSignedIn, test } from './support/fixtures';
+import {
+  expect,
+  findButton,
+  findField,
+  openSignedIn,
+  test,
+} from './support/fixtures';
 
 test(
   'a booking inserted by the patient app appears within 5 s with a toast',
@@ -96,6 +102,33 @@ test('an admin undoes an ended consultation', async ({ page, clinic }) => {
   await findButton(page, 'Undo').click();
 
   await expect(findButton(page, 'End, Asha Kulkarni')).toBeVisible();
+});
+
+test.describe('on a short phone', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('the date switcher opens from the header', async ({ page, clinic }) => {
+    await openSignedIn(page, clinic.admin);
+
+    await findButton(page, 'Change the day').click();
+    await findButton(page, 'Next day').click();
+
+    await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+  });
+
+  test("a walk-in scrolls to the new patient's fields", async ({
+    page,
+    clinic,
+  }) => {
+    const doctorId = await clinic.addDoctor();
+    await clinic.addSlot(doctorId, '15:00');
+    await openSignedIn(page, clinic.admin);
+    await findButton(page, 'Walk-in').click();
+
+    await findField(page, "Patient's mobile number").fill('9822054321');
+
+    await expect(findField(page, 'Year of birth')).toBeInViewport();
+  });
 });
 
 for (const timezoneId of ['Asia/Dubai', 'America/Los_Angeles']) {

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import type { DeviceServices } from '../../src/services/device/DeviceServices';
 import {
@@ -11,6 +12,18 @@ import { renderApp, server } from './renderApp';
 
 const CACHE_ITEM_NAME = 'persist:root';
 
+const backHandlers = new Set<
+  Parameters<typeof BackHandler.addEventListener>[1]
+>();
+
+// Jest runs as iOS, whose BackHandler discards its listeners.
+jest
+  .spyOn(BackHandler, 'addEventListener')
+  .mockImplementation((_eventName, handler) => {
+    backHandlers.add(handler);
+    return { remove: () => backHandlers.delete(handler) };
+  });
+
 /** Also cuts the fake server's routes while `isConnected` is false. */
 export function setNetwork(isConnected: boolean) {
   if (isConnected) {
@@ -20,6 +33,19 @@ export function setNetwork(isConnected: boolean) {
   }
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
   act(() => listener({ isConnected } as NetInfoState));
+}
+
+/** Presses Android's Back, and returns whether a handler consumed it. */
+export function pressAndroidBack(): boolean {
+  let isConsumed = false;
+  act(() => {
+    isConsumed = [...backHandlers]
+      .reverse()
+      .some(handleBackPress =>
+        handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }),
+      );
+  });
+  return isConsumed;
 }
 
 /** A cold start: only the keychain and the storage remain. */

@@ -6,6 +6,7 @@ import {
   test,
 } from '../support/fixtures';
 import {
+  captureLargeText,
   captureScreen,
   failRequests,
   openSeededClinic,
@@ -34,6 +35,20 @@ test('today', async ({ page }) => {
   await findButton(page, 'Go to today').click();
   await expect(page.getByText(/Last updated/)).toBeVisible();
   await captureScreen(page, 'today-offline');
+});
+
+test('today, large text', async ({ page }) => {
+  await openSeededClinic(page, 'frontdesk');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await expect(findButton(page, /^Start, /).first()).toBeVisible();
+  await captureLargeText(page, 'today');
+});
+
+test('flow, large text', async ({ page }) => {
+  await openSeededClinic(page, 'frontdesk');
+  await page.getByRole('tab', { name: 'Flow' }).click();
+  await expect(page.getByText(/Average wait/)).toBeVisible();
+  await captureLargeText(page, 'flow');
 });
 
 test('today, loading', async ({ page }) => {
@@ -80,6 +95,7 @@ test('walk-in, returning patient', async ({ page }) => {
   await findField(page, "Patient's mobile number").fill('98220 12345');
   await page.getByRole('radio', { name: /Meera Joshi/ }).click();
   await captureScreen(page, 'walk-in', WITH_TABLET);
+  await captureLargeText(page, 'walk-in');
 });
 
 test('walk-in, new patient', async ({ page, clinic }) => {

@@ -83,6 +83,25 @@ it('keeps the rows visible during a refetch', async () => {
   expect(screen.getByText('Asha Kulkarni')).toBeOnTheScreen();
 });
 
+it('keeps the rows while the database is down and the feed is refused', async () => {
+  addAppointment();
+  await renderConnected();
+  await screen.findByText('Asha Kulkarni');
+  const requestCount = server.getRequests('GET /me').length;
+
+  server.failRoute('*', 503, { code: 'database_unavailable' });
+  server.state.sessions.clear();
+  server.dropSockets();
+  // One request follows the disconnect, and one the refused reconnect.
+  await waitFor(() =>
+    expect(server.getRequests('GET /me').length).toBeGreaterThan(
+      requestCount + 1,
+    ),
+  );
+
+  expect(screen.getByText('Asha Kulkarni')).toBeOnTheScreen();
+});
+
 it('re-renders one row of 500 when a consultation starts', async () => {
   const [first, ...others] = Array.from({ length: 500 }, (_, index) =>
     addAppointment({

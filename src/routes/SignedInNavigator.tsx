@@ -36,11 +36,14 @@ export function SignedInNavigator() {
           screenOptions={stackOptions}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          {accountScreens}
-          {billingScreens}
-          {practiceScreens}
-          {queueScreens}
-          {recordsScreens}
+          {/* A change of role closes the screens that the previous role opened. */}
+          <Stack.Group navigationKey={role}>
+            {accountScreens}
+            {billingScreens}
+            {practiceScreens}
+            {queueScreens}
+            {recordsScreens}
+          </Stack.Group>
         </Stack.Navigator>
       </OverlayProvider>
     </CurrentMemberContext>

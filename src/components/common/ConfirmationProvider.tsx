@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { type PropsWithChildren, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import {
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { SheetHost } from './SheetHost';
 
 interface PendingConfirmation extends ConfirmationOptions {
   resolve(isConfirmed: boolean): void;
@@ -21,7 +21,14 @@ export function ConfirmationProvider({ children }: PropsWithChildren) {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
 
   const requestConfirmation = useCallback<RequestConfirmation>(
-    options => new Promise(resolve => setPending({ ...options, resolve })),
+    options =>
+      new Promise(resolve =>
+        setPending(previous => {
+          // The caller of a replaced prompt would otherwise wait for ever.
+          previous?.resolve(false);
+          return { ...options, resolve };
+        }),
+      ),
     [],
   );
 
@@ -32,7 +39,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren) {
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <PortalProvider>
+      <SheetHost>
         {children}
         {pending && (
           <Sheet title={pending.title} onClose={() => submitAnswer(false)}>
@@ -49,7 +56,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren) {
             />
           </Sheet>
         )}
-      </PortalProvider>
+      </SheetHost>
     </ConfirmationContext>
   );
 }

@@ -26,6 +26,7 @@ export function PickerField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}, ${text}`}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         onPress={() => {
           Keyboard.dismiss();
           onPress();

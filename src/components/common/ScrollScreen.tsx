@@ -2,12 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
   type PropsWithChildren,
   type ReactNode,
+  type Ref,
   useContext,
   useState,
 } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +26,7 @@ interface ScrollScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** From `usePullToRefresh`. */
   pullToRefresh?: { refreshing: boolean; onRefresh(): void };
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling content that keeps the focused field above the keyboard. */
@@ -32,6 +35,7 @@ export function ScrollScreen({
   summary,
   footer,
   pullToRefresh,
+  scrollRef,
   children,
 }: ScrollScreenProps) {
   const insets = useSafeAreaInsets();
@@ -44,6 +48,7 @@ export function ScrollScreen({
     <View style={styles.screen}>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         extraKeyboardSpace={-bottomInset}
         keyboardShouldPersistTaps="handled"

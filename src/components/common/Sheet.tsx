@@ -9,15 +9,17 @@ import {
   type PropsWithChildren,
   type ReactNode,
   useEffect,
-  useEffectEvent,
+  useId,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { colors, radii, sizes, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { getTalkBackImportance, useSheetRegistration } from './SheetHost';
 import { type InputComponent, TextInputContext } from './TextInputContext';
 
 interface SheetProps extends PropsWithChildren {
@@ -51,30 +53,31 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const sheetId = useId();
+  const isCovered = useSheetRegistration(sheetId);
+  useBackHandler(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
   }, []);
 
   return (
     <Portal>
       <View
+        // The portal host lists its nodes by index, which would give one sheet another's state.
+        key={sheetId}
         aria-modal
         role="dialog"
         aria-label={title}
+        importantForAccessibility={getTalkBackImportance(isCovered)}
+        onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >
         <BottomSheet
           accessible={false}
           enablePanDownToClose
+          // An edge-to-edge window is not resized, so the sheet must lift itself.
+          android_keyboardInputMode="adjustPan"
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.lg}
           backdropComponent={renderBackdrop}

@@ -46,6 +46,7 @@ export function TextField({
         {prefix ? <AppText color="textSecondary">{prefix}</AppText> : null}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

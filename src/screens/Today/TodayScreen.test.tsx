@@ -5,6 +5,7 @@ import {
   addAppointment,
   countDayRequests,
 } from '../../../dev/testing/appointments';
+import { pressAndroidBack } from '../../../dev/testing/device';
 import {
   fillField,
   pressControl,
@@ -101,6 +102,42 @@ describe('filters', () => {
     await fillField('Name or token', '2');
 
     await waitFor(expectOnlyImran);
+  });
+});
+
+it('links to the patients still waiting from an earlier hour', async () => {
+  addAppointment({ status: 'checked_in', startsAt: buildInstant(-45) });
+  addAppointment({ token: 2, patientName: 'Imran Qureshi' });
+  await renderSignedIn('frontdesk');
+
+  await pressControl('1 still waiting from earlier');
+
+  expect(
+    await screen.findByRole('checkbox', { name: /Waiting/, checked: true }),
+  ).toBeOnTheScreen();
+});
+
+describe("Android's Back", () => {
+  beforeEach(async () => {
+    addAppointment();
+    await renderSignedIn('frontdesk');
+    await pressControl('Search this day');
+    await screen.findByLabelText('Name or token');
+  });
+
+  it('closes the search', () => {
+    pressAndroidBack();
+
+    expect(screen.queryByLabelText('Name or token')).toBeNull();
+  });
+
+  it('closes a sheet before the search', async () => {
+    await openSheet();
+    await screen.findByText('Open record');
+
+    pressAndroidBack();
+
+    expect(await screen.findByLabelText('Name or token')).toBeOnTheScreen();
   });
 });
 

@@ -88,6 +88,7 @@ export function TodayScreen() {
         appointments={matches}
         opensAtCurrentHour={date === today && !status && !searchText}
         onOpen={setOpenedId}
+        onShowWaiting={() => setStatus('checked_in')}
         onRefresh={dayQuery.refetch}
       />
     );
@@ -143,4 +144,4 @@ export function TodayScreen() {
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ filters: { paddingTop: spacing.xs } });

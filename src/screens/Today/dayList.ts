@@ -52,6 +52,13 @@ export function groupByHour(appointments: AppointmentView[]): DayListItem[] {
   });
 }
 
+export function countWaitingPatients(items: DayListItem[]): number {
+  return items.filter(
+    item =>
+      item.kind === 'appointment' && item.appointment.status === 'checked_in',
+  ).length;
+}
+
 /** The heading of the current hour, else of the next one, else of the last one. */
 export function findCurrentHourIndex(
   items: DayListItem[],

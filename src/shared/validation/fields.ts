@@ -33,7 +33,7 @@ export const newPasswordField = z
 
 export const codeField = z.string().length(6, t('common.validation.code'));
 
-export const phoneField = z
+const phoneField = z
   .string()
   .refine(text => parsePhone(text) !== null, t('common.validation.phone'));
 

@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { buildInstant } from '../../../../dev/fake-server/fixtures';
 import {
@@ -8,6 +7,7 @@ import {
   waitForFeed,
 } from '../../../../dev/testing/appointments';
 import {
+  pressAndroidBack,
   readDecryptedCache,
   relaunchApp,
   setNetwork,
@@ -152,15 +152,10 @@ describe('board', () => {
   });
 
   it("consumes Android's Back", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openBoard();
     await screen.findByText('Dr Suresh Menon');
 
-    const [, handleBackPress] = addListener.mock.lastCall!;
-
-    expect(handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(
-      true,
-    );
+    expect(pressAndroidBack()).toBe(true);
   });
 });
 

@@ -1,24 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { useEffect } from 'react';
 
 import { useDeviceServices } from '../../../contexts/DeviceServicesContext';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 
 /** Keeps the display awake, and stops Android's Back from leaving the app. */
 export function useKioskMode(onBackPress: () => void): void {
   const { display } = useDeviceServices();
-  const handleBackPress = useEffectEvent(() => {
-    onBackPress();
-    return true;
-  });
+  useBackHandler(onBackPress);
 
   useEffect(() => {
     display.setKeepAwake(true);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => {
-      subscription.remove();
-      display.setKeepAwake(false);
-    };
+    return () => display.setKeepAwake(false);
   }, [display]);
 }

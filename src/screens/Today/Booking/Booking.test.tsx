@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { sendError } from '../../../../dev/fake-server/errors';
 import {
   buildAppointment,
   buildPatient,
@@ -62,6 +64,14 @@ describe('booking', () => {
       patientId: meera.id,
       shouldCheckIn: true,
     });
+  });
+
+  it('closes the keyboard when the number has been searched', async () => {
+    await openWalkIn();
+
+    await fillField("Patient's mobile number", '9822012345');
+
+    await waitFor(() => expect(KeyboardController.dismiss).toHaveBeenCalled());
   });
 
   it('ends on the estimated wait', async () => {
@@ -133,6 +143,44 @@ describe('booking', () => {
     await openWalkIn();
 
     expect(await screen.findByText('No doctors yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a booking whose response is lost', () => {
+  beforeEach(async () => {
+    await openWalkIn();
+    await waitForFeed();
+    await pickMeera();
+    server.dropRoute('POST /appointments');
+    await pressControl('Book and check in');
+    await screen.findByText(/Check your connection/);
+  });
+
+  function saveFirstAttempt() {
+    firstSlot.state = 'booked';
+    return addAppointment({ id: listBookingRequests()[0]!.id, token: 7 });
+  }
+
+  it('ends on its token when the feed reports it', async () => {
+    server.emitEvent('appointment.created', saveFirstAttempt());
+
+    await screen.findByRole('button', { name: 'Done' });
+
+    expect(screen.getByLabelText('Token 7')).toBeOnTheScreen();
+  });
+
+  it('ends on its token when a changed retry is refused', async () => {
+    await waitFor(() => expect(screen.queryByText(/Last updated/)).toBeNull());
+    server.overrideRoute('POST /appointments', (_request, response) => {
+      saveFirstAttempt();
+      sendError(response, 409, { code: 'id_conflict' });
+    });
+
+    await pressControl('11:45 am', 'radio');
+    await pressControl('Book and check in');
+    await screen.findByRole('button', { name: 'Done' });
+
+    expect(screen.getByLabelText('Token 7')).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { v4 as generateUuid } from 'uuid';
 
 import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
@@ -16,10 +15,7 @@ import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { useCurrentMember } from '../../../contexts/CurrentMemberContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import {
-  type BookingRequest,
-  useCreateAppointmentMutation,
-} from '../../../services/api';
+import type { AppointmentView, BookingRequest } from '../../../services/api';
 import { getErrorMessage } from '../../../shared/i18n/errorMessages';
 import type { ScreenProps } from '../../../shared/navigation';
 import { formatTime } from '../../../shared/utils/dates';
@@ -32,6 +28,8 @@ import { PatientPicker } from './components/PatientPicker';
 import { SlotLossNotice } from './components/SlotLossNotice';
 import { SlotPicker } from './components/SlotPicker';
 import { SlotSelectionHeader } from './components/SlotSelectionHeader';
+import { useBookingRequest } from './useBookingRequest';
+import { usePatientScroll } from './usePatientScroll';
 import { usePatientSelection } from './usePatientSelection';
 import { useSlotSelection } from './useSlotSelection';
 
@@ -42,10 +40,11 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
   const { clinic } = useCurrentMember();
   const slotSelection = useSlotSelection(route.params);
   const patientSelection = usePatientSelection();
-  const [createAppointment, { isLoading, isSuccess }] =
-    useCreateAppointmentMutation();
-  // One id for every attempt, so that a retry after a lost response books once.
-  const [appointmentId] = useState(() => generateUuid());
+  const { sendBooking, appointment, isSending, mayHoldSlot } =
+    useBookingRequest();
+  const { scrollRef, onPickerLayout } = usePatientScroll(
+    patientSelection.hasSearchResults,
+  );
   const [arrival, setArrival] = useState<Arrival>('now');
 
   const { doctor, slot, isToday } = slotSelection;
@@ -54,6 +53,17 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
   const shouldCheckIn = isToday && arrival === 'now';
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
+  const showToken = useEffectEvent((booked: AppointmentView) => {
+    markSaved();
+    navigation.replace('BookingConfirmation', { appointment: booked });
+  });
+
+  useEffect(() => {
+    if (appointment) {
+      showToken(appointment);
+    }
+  }, [appointment]);
+
   async function bookSlot(
     patientFields: Pick<BookingRequest, 'patientId' | 'newPatient'>,
   ) {
@@ -61,16 +71,7 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
       return;
     }
     try {
-      const appointment = await createAppointment({
-        bookingRequest: {
-          id: appointmentId,
-          slotId: slot.id,
-          shouldCheckIn,
-          ...patientFields,
-        },
-      }).unwrap();
-      markSaved();
-      navigation.replace('BookingConfirmation', { appointment });
+      await sendBooking({ slotId: slot.id, shouldCheckIn, ...patientFields });
     } catch (error) {
       slotSelection.recordRefusal(slot, error);
     }
@@ -116,12 +117,11 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
 
   return (
     <ScrollScreen
+      scrollRef={scrollRef}
       header={header}
       footer={
         <>
-          {!isLoading && !isSuccess && (
-            <SlotLossNotice selection={slotSelection} />
-          )}
+          {!mayHoldSlot && <SlotLossNotice selection={slotSelection} />}
           <Notice message={errorMessage} />
           <View style={layout.row}>
             <AppText
@@ -132,14 +132,14 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
               {joinDetails(
                 patient?.name,
                 doctor.shortName,
-                slot && formatTime(slot.startsAt),
+                slot ? formatTime(slot.startsAt) : t('booking.noSlotChosen'),
               )}
             </AppText>
             <AppText variant="title">{formatPaise(totalPaise)}</AppText>
           </View>
           <Button
             label={t(shouldCheckIn ? 'booking.bookAndCheckIn' : 'booking.book')}
-            isBusy={isLoading}
+            isBusy={isSending}
             isDisabled={slot === undefined}
             onPress={submitBooking}
           />
@@ -158,7 +158,7 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
           </RowCard>
         </Section>
       ) : (
-        <PatientPicker selection={patientSelection} />
+        <PatientPicker selection={patientSelection} onLayout={onPickerLayout} />
       )}
       {isToday && (
         <Section title={t('booking.arrival.title')}>

@@ -27,6 +27,7 @@ export function usePatientSelection() {
     form,
     hasValidPhone: phone !== null,
     searchQuery,
+    hasSearchResults: matches !== undefined,
     patient: matches?.find(({ id }) => id === choice),
     isNewPatient:
       matches !== undefined && (matches.length === 0 || choice === NEW_PATIENT),

@@ -1,8 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
 import { CardSegment } from '../../../components/common/Card';
 import { useDoctors } from '../../../hooks/useDoctors';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -10,18 +8,20 @@ import { useServerClock } from '../../../hooks/useServerClock';
 import type { AppointmentView } from '../../../services/api';
 import { getHourStartMs } from '../../../shared/utils/dates';
 import { layout } from '../../../styles/layout';
-import { spacing } from '../../../styles/theme';
 import {
+  countWaitingPatients,
   type DayListItem,
   findCurrentHourIndex,
   groupByHour,
 } from '../dayList';
 import { AppointmentRow } from './AppointmentRow';
+import { HourHeading } from './HourHeading';
 
 interface AppointmentListProps {
   appointments: AppointmentView[];
   opensAtCurrentHour: boolean;
   onOpen(appointmentId: string): void;
+  onShowWaiting(): void;
   onRefresh(): Promise<unknown>;
 }
 
@@ -29,28 +29,30 @@ export function AppointmentList({
   appointments,
   opensAtCurrentHour,
   onOpen,
+  onShowWaiting,
   onRefresh,
 }: AppointmentListProps) {
   const doctors = useDoctors();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const hourStartMs = useServerClock(getHourStartMs);
   const items = useMemo(() => groupByHour(appointments), [appointments]);
-  const [initialIndex] = useState(() =>
-    opensAtCurrentHour ? findCurrentHourIndex(items, hourStartMs) : 0,
-  );
+  const currentHourIndex = opensAtCurrentHour
+    ? findCurrentHourIndex(items, hourStartMs)
+    : 0;
+  const [initialIndex] = useState(currentHourIndex);
 
-  function renderItem({ item }: ListRenderItemInfo<DayListItem>) {
+  function renderItem({ item, index }: ListRenderItemInfo<DayListItem>) {
     if (item.kind === 'hour') {
       return (
-        <AppText
-          role="heading"
-          variant="secondary"
-          weight="semiBold"
-          color="textSecondary"
-          style={styles.hour}
-        >
-          {item.label}
-        </AppText>
+        <HourHeading
+          label={item.label}
+          earlierWaitingCount={
+            index === currentHourIndex
+              ? countWaitingPatients(items.slice(0, index))
+              : 0
+          }
+          onShowWaiting={onShowWaiting}
+        />
       );
     }
     const { appointment, isFirst, isLast } = item;
@@ -80,7 +82,3 @@ export function AppointmentList({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  hour: { paddingTop: spacing.sm, paddingBottom: 6 },
-});

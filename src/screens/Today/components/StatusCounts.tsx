@@ -7,6 +7,7 @@ import { Card } from '../../../components/common/Card';
 import { Touchable } from '../../../components/common/Touchable';
 import type { AppointmentStatus, AppointmentView } from '../../../services/api';
 import { colors, radii, spacing, tones } from '../../../styles/theme';
+import { useIsShortWindow } from '../useIsShortWindow';
 
 const STATUSES = ['booked', 'checked_in', 'in_consultation', 'done'] as const;
 
@@ -24,8 +25,9 @@ export function StatusCounts({
   onSelect,
 }: StatusCountsProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isShortWindow && styles.shortCard]}>
       {STATUSES.map((status, index) => {
         const tone = STATUS_TONES[status];
         const isSelected = status === selectedStatus;
@@ -43,7 +45,10 @@ export function StatusCounts({
                 isSelected && { backgroundColor: tones[tone].background },
               ]}
             >
-              <AppText variant="heading" tone={tone}>
+              <AppText
+                variant={isShortWindow ? 'subheading' : 'heading'}
+                tone={tone}
+              >
                 {count ?? '–'}
               </AppText>
               <AppText
@@ -70,6 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     gap: 0,
   },
+  shortCard: { paddingVertical: 2 },
   cell: { flex: 1, paddingHorizontal: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   count: {

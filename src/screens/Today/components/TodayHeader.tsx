@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateSwitcher } from '../../../components/common/DateSwitcher';
@@ -6,8 +7,10 @@ import { IconButton } from '../../../components/common/IconButton';
 import { TabHeader } from '../../../components/common/TabHeader';
 import { TextField } from '../../../components/common/TextField';
 import { useCurrentMember } from '../../../contexts/CurrentMemberContext';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useToday } from '../../../hooks/useServerClock';
 import { countDaysBetween, formatDate } from '../../../shared/utils/dates';
+import { useIsShortWindow } from '../useIsShortWindow';
 
 const RELATIVE_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   [-1]: 'yesterday',
@@ -33,25 +36,46 @@ export function TodayHeader({
   const navigation = useNavigation();
   const { permissions } = useCurrentMember();
   const today = useToday();
+  const isFocused = useIsFocused();
+  const isShortWindow = useIsShortWindow();
+  const [isSwitcherRequested, setIsSwitcherRequested] = useState(false);
   const relativeDay = RELATIVE_DAYS[countDaysBetween(today, date)];
   const isSearching = searchText !== null;
+  const isSwitcherCollapsed =
+    isShortWindow && date === today && !isSwitcherRequested;
   const hasCounterSummary =
     permissions.includes('collect_payments') &&
     !permissions.includes('view_accounts');
 
+  useBackHandler(() => onSearchTextChange(null), isSearching && isFocused);
+
+  function returnToToday() {
+    setIsSwitcherRequested(false);
+    onDateChange(today);
+  }
+
   return (
     <TabHeader
+      overline={isSwitcherCollapsed ? formatDate(date) : undefined}
       title={
         relativeDay ? t(`common.${relativeDay}`) : formatDate(date, 'EEEE')
       }
       actions={
         <>
+          {isSwitcherCollapsed && !isSearching && (
+            <IconButton
+              icon="calendar-blank-outline"
+              color="textOnPrimary"
+              label={t('today.changeDay')}
+              onPress={() => setIsSwitcherRequested(true)}
+            />
+          )}
           {date !== today && (
             <IconButton
               icon="calendar-today"
               color="textOnPrimary"
               label={t('today.goToToday')}
-              onPress={() => onDateChange(today)}
+              onPress={returnToToday}
             />
           )}
           {date === today && hasCounterSummary && (
@@ -71,7 +95,7 @@ export function TodayHeader({
         </>
       }
     >
-      {isSearching ? (
+      {isSearching && (
         <TextField
           label={t('today.searchPlaceholder')}
           isLabelHidden
@@ -83,7 +107,8 @@ export function TodayHeader({
           value={searchText}
           onChangeText={onSearchTextChange}
         />
-      ) : (
+      )}
+      {!isSearching && !isSwitcherCollapsed && (
         <DateSwitcher date={date} onChange={onDateChange} />
       )}
     </TabHeader>

@@ -1,4 +1,4 @@
-import { isApiError } from '../apiError';
+import { isApiError, UNKNOWN_OUTCOME_CODES } from '../apiError';
 import { type AppointmentView, generatedApi } from '../generated/endpoints';
 import { OFFLINE_RETENTION_SECONDS } from './retention';
 
@@ -34,11 +34,13 @@ export const ALL_DAY_TAGS = [
 ] as const;
 
 /**
- * A refusal means that the cache was stale. Without an answer nothing is invalidated,
+ * A refusal means that the cache was stale. An outage invalidates nothing,
  * since that would drop the days that are cached for offline use.
  */
 function getRefusalTags(error: unknown) {
-  return isApiError(error, 'offline', 'unreachable') ? [] : ALL_DAY_TAGS;
+  return isApiError(error, 'offline', ...UNKNOWN_OUTCOME_CODES)
+    ? []
+    : ALL_DAY_TAGS;
 }
 
 const appointmentMutation = {
@@ -58,9 +60,11 @@ generatedApi.enhanceEndpoints({
       keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
     },
     getAppointment: {
-      providesTags: result => [
-        { type: 'Appointments', id: result?.serviceDate },
-      ],
+      // Until the appointment is found, a change on any day may concern it.
+      providesTags: result =>
+        result
+          ? [{ type: 'Appointments', id: result.serviceDate }]
+          : ALL_DAY_TAGS,
     },
     getWaitEstimate: { providesTags: ['WaitingQueue'] },
     getWaitingRoom: { providesTags: ['WaitingQueue'] },

@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, BackHandler, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../../components/common/AppText';
@@ -12,6 +12,7 @@ import { Screen } from '../../../../components/common/Screen';
 import { ScreenHeader } from '../../../../components/common/ScreenHeader';
 import { Touchable } from '../../../../components/common/Touchable';
 import { useDeviceServices } from '../../../../contexts/DeviceServicesContext';
+import { useBackHandler } from '../../../../hooks/useBackHandler';
 import type { CameraHandle } from '../../../../services/device/DeviceServices';
 import { layout } from '../../../../styles/layout';
 import { colors, radii, spacing } from '../../../../styles/theme';
@@ -41,16 +42,7 @@ export function CameraCapture({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackHandler(onClose);
 
   function capturePhoto() {
     const camera = cameraRef.current;

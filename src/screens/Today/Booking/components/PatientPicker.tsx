@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../../components/common/Avatar';
 import { Card, RowCard } from '../../../../components/common/Card';
@@ -12,9 +13,15 @@ import { PatientFields } from '../../../../components/patients/PatientFields';
 import { useToday } from '../../../../hooks/useServerClock';
 import type { PatientList } from '../../../../services/api';
 import { formatAgeAndSex } from '../../../../shared/i18n/formatters';
+import { spacing } from '../../../../styles/theme';
 import { NEW_PATIENT, type PatientSelection } from '../usePatientSelection';
 
-export function PatientPicker({ selection }: { selection: PatientSelection }) {
+interface PatientPickerProps {
+  selection: PatientSelection;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+export function PatientPicker({ selection, onLayout }: PatientPickerProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { form, hasValidPhone, searchQuery, isNewPatient } = selection;
@@ -59,7 +66,7 @@ export function PatientPicker({ selection }: { selection: PatientSelection }) {
   }
 
   return (
-    <>
+    <View onLayout={onLayout} style={styles.picker}>
       <FormTextField
         control={form.control}
         name="phone"
@@ -78,6 +85,8 @@ export function PatientPicker({ selection }: { selection: PatientSelection }) {
           </Card>
         </Section>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ picker: { gap: spacing.lg } });
