@@ -15,6 +15,7 @@ import {
 import {
   chooseImages,
   generateJpeg,
+  generatePng,
   MEGABYTE,
   throttleUploads,
 } from './support/images';
@@ -98,6 +99,32 @@ test(
     expect(await listSharingFlags(appointment.id)).toEqual([{ shared: true }]);
   },
 );
+
+test('a PNG just under 15 MB is uploaded and shown at full size', async ({
+  page,
+  clinic,
+}) => {
+  await openRecordAsDoctor(page, clinic);
+  await findButton(page, 'Attach report').click();
+  const chooser = page.waitForEvent('filechooser');
+  await findButton(page, 'Gallery').click();
+  await (
+    await chooser
+  ).setFiles({
+    name: 'scan.png',
+    mimeType: 'image/png',
+    buffer: generatePng(2285),
+  });
+  await expect(page.getByText('15 MB', { exact: true })).toBeVisible();
+
+  await findButton(page, 'Upload 1 image').click();
+  await findButton(page, 'Report, Shared').click({ timeout: 60_000 });
+
+  const image = page.getByRole('img', { name: 'Report' }).locator('img');
+  await expect(image).toHaveJSProperty('naturalWidth', 2285, {
+    timeout: 60_000,
+  });
+});
 
 test('a retry after a lost response attaches the report once', async ({
   page,
@@ -236,4 +263,21 @@ test("a doctor's recall after End is booked by the front desk", async ({
   await findButton(secondPage, 'Done').click();
 
   await expect(secondPage.getByText('No patients due back')).toBeVisible();
+});
+
+test('the front desk books a returning patient from the record', async ({
+  page,
+  clinic,
+}) => {
+  const doctorId = await clinic.addDoctor();
+  await clinic.addAppointment(doctorId, { date: '2027-01-18' });
+  await clinic.addSlot(doctorId, '15:00');
+  await openSignedIn(page, await clinic.addMember('frontdesk'));
+  await openRecord(page);
+
+  await findButton(page, 'Book an appointment').click();
+  await findButton(page, 'Book and check in').click();
+  await findButton(page, 'Done').click();
+
+  await expect(page.getByText('Today, 3:00 pm')).toBeVisible();
 });

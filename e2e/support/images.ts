@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
+import { PNG } from 'pngjs';
 
 import { findButton, test } from './fixtures';
 
@@ -23,6 +24,19 @@ export async function generateJpeg(page: Page, width: number, height: number) {
     { width, height },
   );
   return Buffer.from(dataUri.split(',')[1]!, 'base64');
+}
+
+/** An uncompressed PNG of noise, 3 bytes for each pixel. */
+export function generatePng(edgePixels: number): Buffer {
+  const png = new PNG({ width: edgePixels, height: edgePixels });
+  png.data = randomBytes(edgePixels * edgePixels * 3);
+  return PNG.sync.write(png, {
+    colorType: 2,
+    inputColorType: 2,
+    inputHasAlpha: false,
+    filterType: 0,
+    deflateLevel: 0,
+  });
 }
 
 /** Answers the file dialog that `buttonName` opens. Each file is named `.jpg`. */

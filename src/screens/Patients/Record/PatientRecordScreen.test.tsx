@@ -8,6 +8,7 @@ import {
   buildVisit,
   PNG_BASE64,
 } from '../../../../dev/fake-server/recordFixtures';
+import { mockBackButton } from '../../../../dev/testing/backButton';
 import {
   OPEN_ROUTE,
   openAshaRecord,
@@ -132,6 +133,16 @@ describe('visits', () => {
   });
 });
 
+describe('booking', () => {
+  it('is not offered to a doctor', async () => {
+    await openAshaRecord('doctor');
+
+    expect(
+      screen.queryByRole('button', { name: 'Book an appointment' }),
+    ).toBeNull();
+  });
+});
+
 describe('viewer', () => {
   it('shows the image as a data URI', async () => {
     await openViewer();
@@ -196,6 +207,18 @@ describe('viewer', () => {
 
     expect(
       await screen.findByRole('img', { name: 'Chest X-ray' }),
+    ).toBeOnTheScreen();
+  });
+
+  it("returns to the record on Android's Back", async () => {
+    const pressBack = mockBackButton();
+    await openViewer();
+    await screen.findByRole('img', { name: 'Chest X-ray' });
+
+    pressBack();
+
+    expect(
+      await screen.findByRole('heading', { name: 'Visits' }),
     ).toBeOnTheScreen();
   });
 

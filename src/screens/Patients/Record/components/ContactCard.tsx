@@ -86,7 +86,7 @@ export function ContactCard({ record, onRecallChange }: ContactCardProps) {
           <ListRow
             title={t('records.addRecall.title')}
             titleColor="primary"
-            leading={<Avatar icon="calendar-plus-outline" />}
+            leading={<Avatar icon="calendar-refresh-outline" />}
             onPress={() =>
               navigation.navigate('AddRecall', {
                 patientId: record.id,

@@ -22,24 +22,40 @@ export function RecordHeader({ record }: { record: PatientRecord }) {
   const navigation = useNavigation();
   const today = useToday();
   const canEdit = useHasPermission('edit_patients');
+  const canBook = useHasPermission('book_appointments');
   const { id: patientId, name, phone, birthYear, sex, visits } = record;
 
   return (
     <ScreenHeader
       actions={
-        canEdit && (
-          <IconButton
-            icon="pencil-outline"
-            color="textOnPrimary"
-            label={t('records.record.edit')}
-            onPress={() =>
-              navigation.navigate('EditPatient', {
-                patientId,
-                identity: { name, phone, birthYear, sex },
-              })
-            }
-          />
-        )
+        <>
+          {canBook && (
+            <IconButton
+              icon="calendar-plus-outline"
+              color="textOnPrimary"
+              label={t('records.record.book')}
+              onPress={() =>
+                navigation.navigate('Booking', {
+                  patient: { id: patientId, name },
+                  doctorId: visits[0]?.appointment.doctorId,
+                })
+              }
+            />
+          )}
+          {canEdit && (
+            <IconButton
+              icon="pencil-outline"
+              color="textOnPrimary"
+              label={t('records.record.edit')}
+              onPress={() =>
+                navigation.navigate('EditPatient', {
+                  patientId,
+                  identity: { name, phone, birthYear, sex },
+                })
+              }
+            />
+          )}
+        </>
       }
     >
       <View style={styles.identity}>
