@@ -106,3 +106,16 @@ test('deactivating the only doctor lists their bookings and hides the clinic', a
 
   await expect(page.getByText('Hidden from patients')).toBeVisible();
 });
+
+test('an admin adds the first doctor from Walk-in', async ({
+  page,
+  clinic,
+}) => {
+  await openSignedIn(page, clinic.admin);
+  await findButton(page, 'Walk-in').click();
+
+  await findButton(page, 'Add doctor').click();
+  await submitDoctorForm(page);
+
+  await expect(findButton(page, 'Add an extra slot')).toBeVisible();
+});

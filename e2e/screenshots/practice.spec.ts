@@ -16,6 +16,7 @@ import {
   pickValue,
 } from '../support/practice';
 import {
+  captureLargeText,
   captureScreen,
   failRequests,
   getSeededLogin,
@@ -202,4 +203,19 @@ test('QR codes', async ({ page }) => {
     path: 'screenshots/qr-poster.pdf',
     preferCSSPageSize: true,
   });
+});
+
+test('practice, large text', async ({ page }) => {
+  await openSignedIn(page, seededAdmin);
+  await openPracticeTab(page);
+  await expect(findButton(page, /^Slots, Published/)).toBeVisible();
+  await captureLargeText(page, 'practice');
+  await findButton(page, /^Slots/).click();
+  await expect(page.getByText('Morning')).toBeVisible();
+  await captureLargeText(page, 'slots');
+  await findButton(page, 'Block or unblock').click();
+  await captureLargeText(page, 'bulk-block');
+  await findButton(page, 'Preview').click();
+  await expect(page.getByText(/conflicts$/)).toBeVisible();
+  await captureLargeText(page, 'bulk-block-preview');
 });

@@ -16,6 +16,7 @@ import {
 } from '../support/images';
 import { openAuditLog, openRecord, openTab } from '../support/records';
 import {
+  captureLargeText,
   captureScreen,
   failRequests,
   openSeededClinic,
@@ -219,4 +220,21 @@ test('audit log, empty', async ({ page, clinic }) => {
   await openSignedIn(page, clinic.admin);
   await openAuditLog(page);
   await captureWhenShown(page, 'No entries yet', 'audit-log-empty');
+});
+
+test('records, large text', async ({ page }) => {
+  await openSeededClinic(page, 'admin');
+  await openTab(page, 'Patients');
+  await page.getByRole('radio', { name: /^Recalls \(/ }).click();
+  await captureLargeText(page, 'recalls');
+  await openTab(page, 'Today');
+  await openSeededRecord(page);
+  const thumbnail = findButton(page, /, (Shared|Private)$/).first();
+  await expect(thumbnail.locator('img')).toBeAttached();
+  await captureLargeText(page, 'record');
+  await findButton(page, /^Attach report/)
+    .first()
+    .click();
+  await expect(findButton(page, 'Gallery')).toBeVisible();
+  await captureLargeText(page, 'attach');
 });

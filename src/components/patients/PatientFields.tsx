@@ -9,7 +9,7 @@ import { buildNextKeyProps } from '../common/inputPresets';
 
 type PatientSchema = ReturnType<typeof createPatientSchema>;
 
-export type PatientForm = UseFormReturn<
+type PatientForm = UseFormReturn<
   z.input<PatientSchema>,
   unknown,
   z.output<PatientSchema>

@@ -8,7 +8,7 @@ const DURATIONS = {
   quarter: { months: 3 },
 };
 
-export type RecallPeriod = keyof typeof DURATIONS;
+type RecallPeriod = keyof typeof DURATIONS;
 
 export const RECALL_PERIODS = Object.keys(DURATIONS) as RecallPeriod[];
 

@@ -3,6 +3,7 @@ import { text } from 'node:stream/consumers';
 
 import { sendError } from '../../../../dev/fake-server/errors';
 import { buildReport } from '../../../../dev/fake-server/recordFixtures';
+import { mockBackButton } from '../../../../dev/testing/backButton';
 import { capturedPhoto } from '../../../../dev/testing/createFakeDeviceServices';
 import { openAshaRecord } from '../../../../dev/testing/records';
 import {
@@ -159,6 +160,17 @@ describe('camera', () => {
       expect(services.permissions.openSettings).toHaveBeenCalledTimes(1);
     },
   );
+
+  it("keeps its photos on Android's Back", async () => {
+    const pressBack = mockBackButton();
+    await pressControl('Camera');
+    await pressControl('Take photo');
+    await screen.findByText('Done (1)');
+
+    pressBack();
+
+    expect(await screen.findByText('Image 1')).toBeOnTheScreen();
+  });
 
   it('explains a camera that fails', async () => {
     await pressControl('Camera');

@@ -37,6 +37,16 @@ it('shows progress during an upload', async () => {
   ).toBeOnTheScreen();
 });
 
+it('cancels a waiting upload', async () => {
+  server.overrideRoute('POST /clinic/photos', () => undefined);
+  await openPhotos(0, [capturedPhoto, { ...capturedPhoto }]);
+  await pressControl('Add photos');
+
+  await pressControl('Cancel Image 2');
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
 it('retries a failed upload', async () => {
   server.failRoute('POST /clinic/photos', 500, { code: 'internal_error' });
   await openPhotos(0);

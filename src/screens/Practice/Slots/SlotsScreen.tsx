@@ -66,7 +66,7 @@ function DoctorDay({ doctor, date }: { doctor: Doctor; date: string }) {
         }
       </QueryView>
       <ListFooter>
-        <View style={layout.row}>
+        <View style={styles.buttons}>
           <Button
             {...buildBulkButtonProps('block')}
             variant="secondary"
@@ -118,4 +118,7 @@ export function SlotsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ doctors: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  doctors: { paddingTop: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+});
