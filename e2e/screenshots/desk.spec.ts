@@ -1,3 +1,5 @@
+import type { AppointmentView } from '../../src/services/api';
+import { TODAY } from '../support/environment';
 import {
   expect,
   findButton,
@@ -35,6 +37,19 @@ test('today', async ({ page }) => {
   await findButton(page, 'Go to today').click();
   await expect(page.getByText(/Last updated/)).toBeVisible();
   await captureScreen(page, 'today-offline');
+});
+
+test('today, patients waiting from an earlier hour', async ({ page }) => {
+  await page.route(`**/appointments?date=${TODAY}`, async route => {
+    const day: { items: AppointmentView[] } = await (
+      await route.fetch()
+    ).json();
+    day.items[0]!.status = 'checked_in';
+    await route.fulfill({ json: day });
+  });
+  await openSeededClinic(page, 'frontdesk');
+  await expect(findButton(page, /still waiting from earlier/)).toBeVisible();
+  await captureScreen(page, 'today-earlier-waiting');
 });
 
 test('today, large text', async ({ page }) => {

@@ -36,7 +36,7 @@ export function TabHeader({
           <AppText
             variant="secondary"
             color="textOnPrimarySecondary"
-            numberOfLines={1}
+            numberOfLines={overline ? 2 : 1}
           >
             {overline ?? member.clinic.name}
           </AppText>

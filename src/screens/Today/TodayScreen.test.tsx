@@ -57,6 +57,22 @@ describe('states', () => {
     ).toBeOnTheScreen();
   });
 
+  it("shortens a row's doctor name when the doctors load after the day", async () => {
+    const heldRequests: (() => void)[] = [];
+    server.overrideRoute('GET /doctors', (_request, _response, next) =>
+      heldRequests.push(next),
+    );
+    addAppointment();
+    await renderSignedIn('frontdesk');
+    await screen.findByText(/· Dr Anjali Rao$/);
+    await waitFor(() => expect(heldRequests).not.toHaveLength(0));
+
+    server.restoreRoutes();
+    heldRequests.forEach(answerRequest => answerRequest());
+
+    expect(await screen.findByText(/· Dr Rao$/)).toBeOnTheScreen();
+  });
+
   it('switches to the next day', async () => {
     addAppointment({ startsAt: buildInstant(24 * 60) });
     await renderSignedIn('frontdesk');

@@ -64,7 +64,7 @@ function Row({ appointment, doctorName, onOpen }: AppointmentRowProps) {
 
 /** Omits `queuePosition`, which a row does not show and which one Start changes for many. */
 function flattenProps({ appointment, ...otherProps }: AppointmentRowProps) {
-  return { ...otherProps, ...appointment, queuePosition: null };
+  return { ...appointment, ...otherProps, queuePosition: null };
 }
 
 export const AppointmentRow = memo(Row, (previous, next) =>
