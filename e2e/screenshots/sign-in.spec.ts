@@ -1,6 +1,6 @@
 import { generateEmail, PASSWORD } from '../support/clinic';
 import { expect, findButton, findField, test } from '../support/fixtures';
-import { captureScreen, WITH_TABLET } from './capture';
+import { captureLargeText, captureScreen, WITH_TABLET } from './capture';
 
 test('sign-in and code', async ({ page, clinic }) => {
   await page.goto('/');
@@ -34,4 +34,5 @@ test('sign-up and enrolment', async ({ page }) => {
   await findButton(page, 'Create account').click();
   await expect(findButton(page, 'Copy key')).toBeVisible();
   await captureScreen(page, 'enrolment');
+  await captureLargeText(page, 'enrolment');
 });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Avatar } from '../../components/common/Avatar';
-import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import {
@@ -13,7 +12,6 @@ import {
 } from '../../components/common/inputPresets';
 import { ListRow } from '../../components/common/ListRow';
 import { NewPasswordField } from '../../components/common/NewPasswordField';
-import { Notice } from '../../components/common/Notice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useAcceptInvitationMutation } from '../../services/api';
@@ -23,6 +21,7 @@ import { startPasswordSession } from '../../shared/redux/sessionThunks';
 import { memberNameField } from '../../shared/validation/account';
 import { newPasswordField } from '../../shared/validation/fields';
 import { AuthLayout } from './components/AuthLayout';
+import { AuthSubmit } from './components/AuthSubmit';
 
 const schema = z.object({ name: memberNameField, password: newPasswordField });
 
@@ -39,15 +38,12 @@ export function AcceptInvitationScreen({
     defaultValues: { name: '', password: '' },
   });
   useDiscardGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async values => {
-      const session = await acceptInvitation({
-        acceptInvitationRequest: { code, ...values },
-      }).unwrap();
-      await dispatch(startPasswordSession(session));
-    },
-  );
+  const submission = useFormSubmit(form, async values => {
+    const session = await acceptInvitation({
+      acceptInvitationRequest: { code, ...values },
+    }).unwrap();
+    await dispatch(startPasswordSession(session));
+  });
 
   return (
     <AuthLayout
@@ -76,14 +72,9 @@ export function AcceptInvitationScreen({
         control={form.control}
         name="password"
         label={t('common.fields.password')}
-        onSubmit={submitForm}
+        onSubmit={submission.submitForm}
       />
-      <Notice message={errorMessage} />
-      <Button
-        label={t('auth.signUp.submit')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <AuthSubmit label={t('auth.signUp.submit')} submission={submission} />
     </AuthLayout>
   );
 }

@@ -4,22 +4,21 @@ import { QueryView } from '../../components/common/QueryView';
 import { Section } from '../../components/common/Section';
 import { ListSkeleton } from '../../components/common/Skeleton';
 import { useStartEnrolmentQuery } from '../../services/api';
-import { useAppDispatch } from '../../shared/redux/hooks';
-import { signOut } from '../../shared/redux/sessionThunks';
 import { AuthenticatorKey } from './components/AuthenticatorKey';
 import { AuthLayout } from './components/AuthLayout';
 import { CodeForm } from './components/CodeForm';
+import { useSignInCancellation } from './useSignInCancellation';
 
 export function EnrolmentScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const cancelSignIn = useSignInCancellation();
   const enrolmentQuery = useStartEnrolmentQuery();
   return (
     <AuthLayout
       icon="shield-key-outline"
       title={t('auth.enrolment.title')}
       subtitle={t('auth.enrolment.subtitle')}
-      onBack={() => dispatch(signOut())}
+      onBack={cancelSignIn}
     >
       <QueryView
         query={enrolmentQuery}

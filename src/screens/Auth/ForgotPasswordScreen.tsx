@@ -6,12 +6,12 @@ import { z } from 'zod';
 import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
 import { emailInput } from '../../components/common/inputPresets';
-import { Notice } from '../../components/common/Notice';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRequestPasswordResetMutation } from '../../services/api';
 import type { ScreenProps } from '../../shared/navigation';
 import { emailField } from '../../shared/validation/fields';
 import { AuthLayout } from './components/AuthLayout';
+import { AuthSubmit } from './components/AuthSubmit';
 
 const schema = z.object({ email: emailField });
 
@@ -25,13 +25,10 @@ export function ForgotPasswordScreen({
     resolver: zodResolver(schema),
     defaultValues: route.params,
   });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async ({ email }) => {
-      await requestReset({ forgotPasswordRequest: { email } }).unwrap();
-      navigation.navigate('ResetPassword', { email });
-    },
-  );
+  const submission = useFormSubmit(form, async ({ email }) => {
+    await requestReset({ forgotPasswordRequest: { email } }).unwrap();
+    navigation.navigate('ResetPassword', { email });
+  });
 
   return (
     <AuthLayout
@@ -46,13 +43,11 @@ export function ForgotPasswordScreen({
         label={t('common.fields.email')}
         {...emailInput}
         returnKeyType="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <Notice message={errorMessage} />
-      <Button
+      <AuthSubmit
         label={t('account.forgotPassword.submit')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
+        submission={submission}
       />
       <Button
         label={t('account.forgotPassword.haveCode')}

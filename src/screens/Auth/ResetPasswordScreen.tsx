@@ -10,7 +10,6 @@ import {
   singleUseCodeInput,
 } from '../../components/common/inputPresets';
 import { NewPasswordField } from '../../components/common/NewPasswordField';
-import { Notice } from '../../components/common/Notice';
 import { useToast } from '../../contexts/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -23,6 +22,7 @@ import type { ScreenProps } from '../../shared/navigation';
 import { singleUseCodeField } from '../../shared/validation/account';
 import { newPasswordField } from '../../shared/validation/fields';
 import { AuthLayout } from './components/AuthLayout';
+import { AuthSubmit } from './components/AuthSubmit';
 
 const schema = z.object({
   code: singleUseCodeField,
@@ -45,7 +45,7 @@ export function ResetPasswordScreen({
     defaultValues: { code: '', password: '' },
   });
   const markSaved = useDiscardGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     async resetPasswordRequest => {
       await resetPassword({ resetPasswordRequest }).unwrap();
@@ -78,13 +78,11 @@ export function ResetPasswordScreen({
         control={form.control}
         name="password"
         label={t('account.fields.newPassword')}
-        onSubmit={submitForm}
+        onSubmit={submission.submitForm}
       />
-      <Notice message={errorMessage} />
-      <Button
+      <AuthSubmit
         label={t('account.resetPassword.submit')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
+        submission={submission}
       />
       {email ? (
         <Button

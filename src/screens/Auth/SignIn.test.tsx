@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { TOTP } from 'otpauth';
+import { BackHandler } from 'react-native';
 
 import {
   fillField,
@@ -96,6 +97,27 @@ describe('code', () => {
 
     expect(screen.getByRole('button', { name: 'Verify' })).toBeEnabled();
   });
+});
+
+describe("Android's Back", () => {
+  it.each([
+    ['code', true, 'Enter your code'],
+    ['enrolment', false, 'Set up two-factor sign-in'],
+  ])(
+    'returns to sign-in from the %s screen',
+    async (_name, isEnrolled, title) => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      findUser('frontdesk').isEnrolled = isEnrolled;
+      renderApp();
+      await submitPassword();
+      await screen.findByText(title);
+      const [, handleBackPress] = addListener.mock.lastCall!;
+
+      handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 });
+
+      expect(await screen.findByText('Welcome to Baari')).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('session', () => {

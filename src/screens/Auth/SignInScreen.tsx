@@ -24,6 +24,7 @@ import { startPasswordSession } from '../../shared/redux/sessionThunks';
 import { emailField, passwordField } from '../../shared/validation/fields';
 import { spacing } from '../../styles/theme';
 import { AuthLayout } from './components/AuthLayout';
+import { AuthSubmit } from './components/AuthSubmit';
 
 const schema = z.object({ email: emailField, password: passwordField });
 
@@ -37,13 +38,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     resolver: zodResolver(schema),
     defaultValues: { email: '', password: '' },
   });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    async signInRequest => {
-      const session = await signIn({ signInRequest }).unwrap();
-      await dispatch(startPasswordSession(session));
-    },
-  );
+  const submission = useFormSubmit(form, async signInRequest => {
+    const session = await signIn({ signInRequest }).unwrap();
+    await dispatch(startPasswordSession(session));
+  });
 
   return (
     <AuthLayout
@@ -69,7 +67,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         label={t('common.fields.password')}
         {...currentPasswordInput}
         returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
       <Button
         label={t('account.forgotPassword.link')}
@@ -82,12 +80,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         }
         style={styles.forgotPassword}
       />
-      <Notice message={errorMessage} />
-      <Button
-        label={t('auth.signIn.submit')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <AuthSubmit label={t('auth.signIn.submit')} submission={submission} />
       <View style={styles.links}>
         <Button
           label={t('auth.signIn.signUp')}

@@ -2,14 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
 import {
   buildNextKeyProps,
   emailInput,
 } from '../../components/common/inputPresets';
 import { NewPasswordField } from '../../components/common/NewPasswordField';
-import { Notice } from '../../components/common/Notice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSignUpMutation } from '../../services/api';
@@ -23,6 +21,7 @@ import {
   newPasswordField,
 } from '../../shared/validation/fields';
 import { AuthLayout } from './components/AuthLayout';
+import { AuthSubmit } from './components/AuthSubmit';
 
 const schema = z.object({
   clinicName: createRequiredField(t('auth.signUp.clinicNameRequired')),
@@ -38,7 +37,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
     defaultValues: { clinicName: '', email: '', password: '' },
   });
   useDiscardGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     async signUpRequest => {
       const session = await signUp({ signUpRequest }).unwrap();
@@ -72,14 +71,9 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         control={form.control}
         name="password"
         label={t('common.fields.password')}
-        onSubmit={submitForm}
+        onSubmit={submission.submitForm}
       />
-      <Notice message={errorMessage} />
-      <Button
-        label={t('auth.signUp.submit')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <AuthSubmit label={t('auth.signUp.submit')} submission={submission} />
     </AuthLayout>
   );
 }

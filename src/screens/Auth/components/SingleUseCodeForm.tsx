@@ -3,12 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../../components/common/Button';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { singleUseCodeInput } from '../../../components/common/inputPresets';
-import { Notice } from '../../../components/common/Notice';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { singleUseCodeField } from '../../../shared/validation/account';
+import { AuthSubmit } from './AuthSubmit';
 
 const schema = z.object({ code: singleUseCodeField });
 
@@ -28,11 +27,10 @@ export function SingleUseCodeForm({
     resolver: zodResolver(schema),
     defaultValues: { code: '' },
   });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    ({ code }) => onSubmit(code),
-    { invalid_code: 'code', invalid_email_code: 'code' },
-  );
+  const submission = useFormSubmit(form, ({ code }) => onSubmit(code), {
+    invalid_code: 'code',
+    invalid_email_code: 'code',
+  });
 
   return (
     <>
@@ -43,14 +41,9 @@ export function SingleUseCodeForm({
         hint={hint}
         {...singleUseCodeInput}
         returnKeyType="go"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <Notice message={errorMessage} />
-      <Button
-        label={t('account.continue')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <AuthSubmit label={t('account.continue')} submission={submission} />
     </>
   );
 }
