@@ -117,6 +117,79 @@ test('a lost response leaves one payment', async ({ page, clinic }) => {
   await expect(findHeadlineAmount(page)).toHaveText('₹590.00');
 });
 
+/** Saves the first attempt but answers 502, and leaves the form with a stale bill. */
+async function collectWithLostResponse(page: Page) {
+  await expect(findButton(page, 'Collect ₹590.00')).toBeVisible();
+  await page.route('**/bill', route => route.fulfill({ status: 502 }));
+  await page.route(
+    '**/collections',
+    async route => {
+      await route.fetch();
+      await route.fulfill({ status: 502 });
+    },
+    { times: 1 },
+  );
+  const billResponse = page.waitForResponse('**/bill');
+  await findButton(page, 'Collect ₹590.00').click();
+  await billResponse;
+  await page.unroute('**/bill');
+}
+
+test('an unchanged retry after a lost response opens the receipt', async ({
+  page,
+  clinic,
+}) => {
+  await addVisit(clinic);
+  await openSignedIn(page, clinic.admin);
+  await openCollectionForm(page);
+  await collectWithLostResponse(page);
+
+  await findButton(page, 'Collect ₹590.00').click();
+
+  await expect(page.getByText('Paid · Cash')).toBeVisible();
+});
+
+test('an edited retry after a lost response names the saved payment', async ({
+  page,
+  clinic,
+}) => {
+  await addVisit(clinic);
+  await openSignedIn(page, clinic.admin);
+  await openCollectionForm(page);
+  await collectWithLostResponse(page);
+  await findField(page, 'Amount before GST').fill('100');
+  await page.getByRole('radio', { name: 'Card' }).click();
+
+  await findButton(page, 'Collect ₹118.00').click();
+
+  await expect(
+    page.getByText('Your earlier attempt was saved as ₹590.00 (Cash)'),
+  ).toBeVisible();
+});
+
+test('accounts corrects a wrong collection in a new clinic', async ({
+  page,
+  clinic,
+}) => {
+  await addVisit(clinic);
+  await openSignedIn(page, await clinic.addMember('accounts'));
+  await findButton(page, 'Collect').click();
+  await findButton(page, /Asha Kulkarni/).click();
+  await findButton(page, 'Collect ₹590.00').click();
+  await findButton(page, 'Refund').click();
+  await findField(page, 'Reason for the refund').fill('Wrong amount');
+  await findButton(page, 'Refund ₹590.00').click();
+  await findButton(page, 'Done').click();
+
+  await findButton(page, 'Collect').click();
+  await findButton(page, /Asha Kulkarni.*Dr Anjali Rao/).click();
+  await findField(page, 'Amount before GST').fill('300');
+  await findButton(page, 'Collect ₹354.00').click();
+  await findButton(page, 'Done').click();
+
+  await expect(findHeadlineAmount(page)).toHaveText('₹354.00');
+});
+
 test('the receipt prints a name as typed', async ({
   page,
   secondPage,
@@ -193,9 +266,7 @@ test('a payout account is pending until the platform verifies it', async ({
   await findField(page, 'Account number').fill('5010 0123 4567 89');
   await findField(page, 'Account number again').fill('50100123456789');
   await findField(page, 'IFSC').fill('hdfc0001234');
-  await findField(page, 'Code from your authenticator app').fill(
-    await generateCode(clinic.admin),
-  );
+  await findField(page, '6-digit code').fill(await generateCode(clinic.admin));
   await findButton(page, 'Save').click();
 
   await expect(page.getByText('•••• 6789Pending verification')).toBeVisible();
@@ -222,9 +293,7 @@ test('a saved UPI ID gives the desk a QR code for the total', async ({
   await findButton(page, 'Payout account').click();
   await findButton(page, 'Add UPI ID').click();
   await findField(page, 'UPI ID').fill(' Lotus@OkHDFCBank ');
-  await findField(page, 'Code from your authenticator app').fill(
-    await generateCode(clinic.admin),
-  );
+  await findField(page, '6-digit code').fill(await generateCode(clinic.admin));
   await findButton(page, 'Save').click();
   await expect(findButton(page, 'Change UPI ID')).toBeVisible();
 

@@ -9,7 +9,6 @@ import { Card, RowCard } from '../../../components/common/Card';
 import { FormSegmentedField } from '../../../components/common/FormSegmentedField';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { rupeesInput } from '../../../components/common/inputPresets';
-import { Notice } from '../../../components/common/Notice';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
 import { SubmitFooter } from '../../../components/common/SubmitFooter';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -30,6 +29,7 @@ import {
   collectionSchema,
   COUNTER_METHODS,
 } from './collectionSchema';
+import { UncollectableNotice } from './UncollectableNotice';
 import { UpiQrCard } from './UpiQrCard';
 
 interface CollectionFormProps {
@@ -77,12 +77,11 @@ export function CollectionForm({
 
   const { appointment } = bill;
   // While this form saves, the feed can report its payment before the response arrives.
-  const isPaid =
-    !isLoading &&
-    !isSuccess &&
-    bill.payments.some(payment => payment.refundedAt === null);
-  const isCancelled = appointment.status === 'cancelled';
-  const canCollect = !isPaid && !isCancelled;
+  const existingPayment =
+    isLoading || isSuccess
+      ? undefined
+      : bill.payments.find(payment => payment.refundedAt === null);
+  const canCollect = !existingPayment && appointment.status !== 'cancelled';
   const amounts = previewAmounts(
     form.watch('basePaise'),
     bill.gstRateBasisPoints,
@@ -110,13 +109,8 @@ export function CollectionForm({
   if (!canCollect) {
     return (
       <ScrollScreen header={header} summary={summary}>
-        <Notice
-          tone="warning"
-          message={t(
-            isPaid ? 'errors.already_paid' : 'errors.appointment_cancelled',
-          )}
-        />
-        {isPaid && (
+        <UncollectableNotice payment={existingPayment} attemptId={paymentId} />
+        {existingPayment && (
           <Button
             label={t('billing.collect.viewReceipt')}
             onPress={onOpenReceipt}
