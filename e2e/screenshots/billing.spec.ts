@@ -17,6 +17,7 @@ import {
   test,
 } from '../support/fixtures';
 import {
+  captureLargeText,
   captureScreen,
   failRequests,
   openSeededClinic,
@@ -67,6 +68,26 @@ test('accounts and ledger', async ({ page }) => {
   await captureLoaded(page, 'ledger-payouts');
   await chooseOption(page, 'Dr Rao');
   await captureLoaded(page, 'ledger-no-match');
+});
+
+test('accounts, ledger and collection at large text', async ({ page }) => {
+  await openSeededClinic(page, 'accounts');
+  await chooseOption(page, 'Month');
+  await expect(findButton(page, 'See all')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureLargeText(page, 'accounts');
+  await page.reload();
+  await chooseOption(page, 'Month');
+  await findButton(page, 'See all').click();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureLargeText(page, 'ledger');
+  await page.reload();
+  await findButton(page, 'Collect').click();
+  await findButton(page, /Dr Anjali Rao/)
+    .first()
+    .click();
+  await chooseOption(page, 'UPI');
+  await captureLargeText(page, 'collect-upi');
 });
 
 test('accounts, loading', async ({ page }) => {
@@ -203,9 +224,7 @@ test('payout account forms', async ({ page, clinic }) => {
   await captureScreen(page, 'payout-form-invalid');
   await findField(page, 'Account number again').fill('50100123456789');
   await findField(page, 'IFSC').fill('HDFC0001234');
-  await findField(page, 'Code from your authenticator app').fill(
-    await generateCode(clinic.admin),
-  );
+  await findField(page, '6-digit code').fill(await generateCode(clinic.admin));
   await findButton(page, 'Save').click();
   await expect(page.getByText('Pending verification')).toBeVisible();
   await captureScreen(page, 'payout-pending');

@@ -21,6 +21,14 @@ async function openRefundForm(payment: TransactionView) {
 }
 
 describe('rows', () => {
+  it('labels the base, GST and total when collapsed', async () => {
+    await renderLedger(buildTransaction());
+
+    expect(
+      await screen.findByRole('button', { name: /Asha Kulkarni/ }),
+    ).toHaveTextContent(/₹590.00.*Total.*Base\s500.00 \+\sGST\s90.00/);
+  });
+
   it('labels each field when expanded', async () => {
     await renderLedger(buildTransaction());
 

@@ -6,7 +6,7 @@ import type { IconName } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import type { TransactionKind, TransactionView } from '../../../services/api';
 import { t } from '../../../shared/i18n';
-import { formatDateTime, formatInstant } from '../../../shared/utils/dates';
+import { formatDateTime } from '../../../shared/utils/dates';
 import { formatAmount, formatPaise } from '../../../shared/utils/money';
 import { joinDetails } from '../../../shared/utils/text';
 import { layout } from '../../../styles/layout';
@@ -27,17 +27,12 @@ interface TransactionRowProps {
 
 function describeTimeAndMethod({ kind, method, occurredAt }: TransactionView) {
   const methodName = t(`billing.methods.${method}`);
-  switch (kind) {
-    case 'payout':
-      return formatDateTime(occurredAt);
-    case 'refund':
-      return joinDetails(
-        formatInstant(occurredAt, 'd MMM'),
-        t('billing.ledger.refundMethod', { method: methodName }),
-      );
-    default:
-      return joinDetails(formatDateTime(occurredAt), methodName);
-  }
+  return joinDetails(
+    formatDateTime(occurredAt),
+    kind === 'refund'
+      ? t('billing.ledger.refundMethod', { method: methodName })
+      : kind !== 'payout' && methodName,
+  );
 }
 
 export function TransactionRow({
@@ -81,20 +76,20 @@ export function TransactionRow({
             >
               {describeTimeAndMethod(transaction)}
             </AppText>
-            <AppText
-              variant="chip"
-              weight="regular"
-              color="textSecondary"
-              style={styles.split}
-            >
-              {isPayout
-                ? t('billing.ledger.notCounted')
-                : t('billing.ledger.baseAndGst', {
-                    base: formatAmount(transaction.basePaise),
-                    gst: formatAmount(transaction.gstPaise),
-                  })}
+            <AppText variant="secondary" color="textSecondary">
+              {t(
+                isPayout ? 'billing.ledger.notCounted' : 'billing.fields.total',
+              )}
             </AppText>
           </View>
+          {!isPayout && (
+            <AppText variant="secondary" color="textSecondary">
+              {t('billing.ledger.baseAndGst', {
+                base: formatAmount(transaction.basePaise),
+                gst: formatAmount(transaction.gstPaise),
+              })}
+            </AppText>
+          )}
         </View>
       </Touchable>
       {isExpanded && <TransactionDetails transaction={transaction} />}
@@ -111,5 +106,4 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  split: { maxWidth: '50%', textAlign: 'right' },
 });
