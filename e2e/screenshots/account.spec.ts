@@ -15,6 +15,7 @@ import {
 } from '../support/signIn';
 import { openStaff } from '../support/staff';
 import {
+  captureLargeText,
   captureScreen,
   failRequests,
   stallRequests,
@@ -78,6 +79,7 @@ test('settings and recovery codes', async ({ page, clinic }) => {
   await findButton(page, "I've saved them").click();
   await expect(page.getByText('10 codes left')).toBeVisible();
   await captureScreen(page, 'settings');
+  await captureLargeText(page, 'settings');
 });
 
 test('settings forms', async ({ page, clinic }) => {
@@ -90,6 +92,19 @@ test('settings forms', async ({ page, clinic }) => {
   await findButton(page, 'Change password').click();
   await findButton(page, 'Save new password').click();
   await captureScreen(page, 'change-password-errors');
+});
+
+test('settings with alerts blocked', async ({ page, clinic }) => {
+  await page.addInitScript(() =>
+    localStorage.setItem('permission.notifications', 'blocked'),
+  );
+  await openSignedIn(page, await clinic.addMember('frontdesk'));
+  await findButton(page, 'Settings').click();
+  await findButton(page, 'Delete my account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-alerts-off');
+  await findButton(page, /^Booking alerts/).click();
+  await expect(findButton(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'settings-alerts-blocked');
 });
 
 test('devices', async ({ page, clinic }) => {

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Avatar } from '../../components/common/Avatar';
 import { RowCard } from '../../components/common/Card';
-import { CodeInput } from '../../components/common/CodeInput';
-import { Field } from '../../components/common/Field';
+import {
+  CODE_ERROR_FIELDS,
+  FormCodeField,
+} from '../../components/common/FormCodeField';
 import { FormTextField } from '../../components/common/FormTextField';
 import { currentPasswordInput } from '../../components/common/inputPresets';
 import { ListRow } from '../../components/common/ListRow';
@@ -61,12 +63,7 @@ export function DeleteAccountScreen() {
         dispatch(accountDeleted());
       }
     },
-    {
-      incorrect_password: 'password',
-      invalid_code: 'code',
-      code_already_used: 'code',
-      account_locked: 'code',
-    },
+    { incorrect_password: 'password', ...CODE_ERROR_FIELDS },
   );
 
   return (
@@ -109,23 +106,7 @@ export function DeleteAccountScreen() {
               label={t('common.fields.password')}
               {...currentPasswordInput}
             />
-            <Controller
-              control={form.control}
-              name="code"
-              render={({ field, fieldState }) => (
-                <Field
-                  label={t('common.fields.code')}
-                  hint={t('account.deletion.codeHint')}
-                  error={fieldState.error?.message}
-                >
-                  <CodeInput
-                    label={t('common.fields.code')}
-                    value={field.value}
-                    onChange={field.onChange}
-                  />
-                </Field>
-              )}
-            />
+            <FormCodeField control={form.control} name="code" />
           </>
         )}
       </QueryView>

@@ -5,6 +5,7 @@ import {
   within,
 } from '@testing-library/react-native';
 
+import { createFakeDeviceServices } from '../../../dev/testing/createFakeDeviceServices';
 import {
   fillField,
   pressControl,
@@ -20,6 +21,46 @@ async function openSettings(role: Role = 'frontdesk') {
   await screen.findByText('Two-factor sign-in');
   return services;
 }
+
+describe('booking alerts', () => {
+  async function openWithAlertsOff() {
+    const { permissions } = createFakeDeviceServices();
+    jest.mocked(permissions.checkPermission).mockResolvedValue('denied');
+    await renderSignedIn('frontdesk', { services: { permissions } });
+    await pressControl('Settings');
+    await screen.findByText('Off');
+    return jest.mocked(permissions);
+  }
+
+  it('shows On after the permission is granted', async () => {
+    const permissions = await openWithAlertsOff();
+    permissions.requestPermission.mockImplementation(async () => {
+      permissions.checkPermission.mockResolvedValue('granted');
+      return 'granted';
+    });
+
+    await pressControl(/Booking alerts/);
+
+    expect(await screen.findByText('On')).toBeOnTheScreen();
+  });
+
+  it('opens the system settings when the permission is blocked', async () => {
+    const permissions = await openWithAlertsOff();
+    permissions.requestPermission.mockResolvedValue('blocked');
+
+    await pressControl(/Booking alerts/);
+    await pressControl('Open settings');
+
+    await waitFor(() => expect(permissions.openSettings).toHaveBeenCalled());
+  });
+
+  it('is not offered to accounts', async () => {
+    await openSettings('accounts');
+    await screen.findByText(/codes? left|You have no codes/);
+
+    expect(screen.queryByText('Booking alerts')).toBeNull();
+  });
+});
 
 describe('overview', () => {
   it('shows the version', async () => {

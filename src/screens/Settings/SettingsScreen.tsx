@@ -18,6 +18,7 @@ import { useNeedsRecoveryCodes } from '../../hooks/useNeedsRecoveryCodes';
 import type { ScreenProps } from '../../shared/navigation';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { signOut } from '../../shared/redux/sessionThunks';
+import { AlertsSection } from './components/AlertsSection';
 import { ProfileCard } from './components/ProfileCard';
 import { RecoveryCodesPrompt } from './components/RecoveryCodesPrompt';
 import { SecuritySection } from './components/SecuritySection';
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { deviceInfo } = useDeviceServices();
   const { clinic } = useCurrentMember();
   const canManagePractice = useHasPermission('manage_practice');
+  const receivesAlerts = useHasPermission('run_consultations');
   const needsRecoveryCodes = useNeedsRecoveryCodes();
 
   async function confirmSignOut() {
@@ -51,6 +53,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     >
       {needsRecoveryCodes && <RecoveryCodesPrompt />}
       <SecuritySection />
+      {receivesAlerts && <AlertsSection />}
       {canManagePractice && (
         <Section title={t('account.settings.clinic')}>
           <RowCard>

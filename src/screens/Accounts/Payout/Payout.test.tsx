@@ -10,7 +10,7 @@ import {
 import type { Role } from '../../../services/api';
 
 const ACCOUNT_ROUTE = 'PUT /payout-settings/account';
-const CODE_LABEL = 'Code from your authenticator app';
+const CODE_LABEL = '6-digit code';
 
 async function openPayoutSettings(role: Role) {
   await renderSignedIn(role);

@@ -2,6 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import {
+  CODE_ERROR_FIELDS,
+  FormCodeField,
+} from '../../../components/common/FormCodeField';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { buildNextKeyProps } from '../../../components/common/inputPresets';
 import { Notice } from '../../../components/common/Notice';
@@ -13,7 +17,6 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSavePayoutAccountMutation } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
-import { CODE_ERROR_FIELDS, FormCodeField } from './FormCodeField';
 import { payoutAccountSchema } from './payoutSchemas';
 
 const accountNumberInput = {

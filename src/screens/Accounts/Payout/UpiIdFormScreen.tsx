@@ -3,6 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
+import {
+  CODE_ERROR_FIELDS,
+  FormCodeField,
+} from '../../../components/common/FormCodeField';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
@@ -12,7 +16,6 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSaveUpiIdMutation } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
-import { CODE_ERROR_FIELDS, FormCodeField } from './FormCodeField';
 import { createUpiIdSchema } from './payoutSchemas';
 
 export function UpiIdFormScreen({

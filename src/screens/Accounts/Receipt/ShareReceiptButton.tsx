@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
-import { useDeviceServices } from '../../../contexts/DeviceServicesContext';
-import { useToast } from '../../../contexts/ToastContext';
+import { usePdfSharing } from '../../../hooks/usePdfSharing';
 import type { Bill, TransactionView } from '../../../services/api';
 import { layout } from '../../../styles/layout';
 import { buildReceiptHtml } from './receiptHtml';
@@ -15,23 +13,13 @@ interface ShareReceiptButtonProps {
 
 export function ShareReceiptButton({ bill, payment }: ShareReceiptButtonProps) {
   const { t } = useTranslation();
-  const { documents, crashReporter } = useDeviceServices();
-  const showToast = useToast();
-  const [isSharing, setIsSharing] = useState(false);
+  const { sharePdf, isSharing } = usePdfSharing(
+    t('billing.receipt.shareFailed'),
+  );
 
-  async function shareReceipt() {
-    setIsSharing(true);
-    try {
-      await documents.sharePdf({
-        html: buildReceiptHtml(bill, payment),
-        fileName: `receipt-${payment.receiptNumber?.replaceAll('/', '-')}`,
-      });
-    } catch (error) {
-      crashReporter.captureError(error);
-      showToast({ kind: 'error', message: t('billing.receipt.shareFailed') });
-    } finally {
-      setIsSharing(false);
-    }
+  function shareReceipt() {
+    const fileName = `receipt-${payment.receiptNumber?.replaceAll('/', '-')}`;
+    sharePdf(fileName, () => buildReceiptHtml(bill, payment));
   }
 
   return (

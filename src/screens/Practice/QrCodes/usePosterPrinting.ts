@@ -1,18 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '../../../contexts/ConfirmationContext';
-import { useDeviceServices } from '../../../contexts/DeviceServicesContext';
-import { useToast } from '../../../contexts/ToastContext';
+import { usePdfSharing } from '../../../hooks/usePdfSharing';
 import type { ClinicView, DoctorView } from '../../../services/api';
 import { buildPosterHtml } from './poster';
 
 export function usePosterPrinting() {
   const { t } = useTranslation();
-  const { documents, crashReporter } = useDeviceServices();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
-  const [isPrinting, setIsPrinting] = useState(false);
+  const { sharePdf, isSharing } = usePdfSharing(t('practice.qr.printFailed'));
 
   async function printPoster(clinic: ClinicView, doctor?: DoctorView) {
     const shouldPrint =
@@ -22,22 +18,10 @@ export function usePosterPrinting() {
         message: t('practice.qr.notLiveMessage'),
         confirmLabel: t('practice.qr.printAnyway'),
       }));
-    if (!shouldPrint) {
-      return;
-    }
-    setIsPrinting(true);
-    try {
-      await documents.sharePdf({
-        html: await buildPosterHtml(clinic, doctor),
-        fileName: 'booking-poster',
-      });
-    } catch (error) {
-      crashReporter.captureError(error);
-      showToast({ kind: 'error', message: t('practice.qr.printFailed') });
-    } finally {
-      setIsPrinting(false);
+    if (shouldPrint) {
+      await sharePdf('booking-poster', () => buildPosterHtml(clinic, doctor));
     }
   }
 
-  return { printPoster, isPrinting };
+  return { printPoster, isPrinting: isSharing };
 }

@@ -10,6 +10,7 @@ import { ScrollScreen } from '../../../components/common/ScrollScreen';
 import { useCurrentMember } from '../../../contexts/CurrentMemberContext';
 import { useDeviceServices } from '../../../contexts/DeviceServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
+import { usePdfSharing } from '../../../hooks/usePdfSharing';
 import { layout } from '../../../styles/layout';
 import { buildRecoveryCodesHtml } from '../recoveryCodesDocument';
 
@@ -27,26 +28,20 @@ export function RecoveryCodeList({
   const { t } = useTranslation();
   const showToast = useToast();
   const { email } = useCurrentMember();
-  const { clipboard, crashReporter, documents } = useDeviceServices();
+  const { clipboard } = useDeviceServices();
+  const { sharePdf, isSharing } = usePdfSharing(
+    t('account.recoveryCodes.shareFailed'),
+  );
 
   function copyCodes() {
     clipboard.copyText(codes.join('\n'));
     showToast({ message: t('account.recoveryCodes.copied') });
   }
 
-  async function shareCodes() {
-    try {
-      await documents.sharePdf({
-        html: buildRecoveryCodesHtml(email, codes),
-        fileName: 'baari-recovery-codes',
-      });
-    } catch (error) {
-      crashReporter.captureError(error);
-      showToast({
-        kind: 'error',
-        message: t('account.recoveryCodes.shareFailed'),
-      });
-    }
+  function shareCodes() {
+    sharePdf('baari-recovery-codes', () =>
+      buildRecoveryCodesHtml(email, codes),
+    );
   }
 
   return (
@@ -60,6 +55,7 @@ export function RecoveryCodeList({
               icon="printer-outline"
               variant="secondary"
               isCompact
+              isBusy={isSharing}
               onPress={shareCodes}
               style={layout.fill}
             />

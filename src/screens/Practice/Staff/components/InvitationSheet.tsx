@@ -68,7 +68,6 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
           detail={t('account.invitation.revokeDetail')}
           icon="email-remove-outline"
           tone="error"
-
           onPress={confirmRevocation}
         />
       </RowCard>

@@ -96,7 +96,6 @@ export function MemberSheet({ member, onReset, onClose }: MemberSheetProps) {
             title={t('account.staff.reset.action')}
             detail={t('account.staff.reset.detail')}
             icon="cellphone-key"
-
             onPress={confirmReset}
           />
         )}
@@ -107,7 +106,6 @@ export function MemberSheet({ member, onReset, onClose }: MemberSheetProps) {
             icon="account-off-outline"
             tone="error"
             unavailableReason={lastAdminReason}
-
             onPress={confirmDeactivation}
           />
         ) : (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Button } from '../../../../components/common/Button';
 import { Sheet } from '../../../../components/common/Sheet';
+import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { useRequestAction } from '../../../../hooks/useRequestAction';
 import {
   type StaffMemberView,
@@ -19,6 +20,7 @@ interface RoleSheetProps {
 
 export function RoleSheet({ member, onClose }: RoleSheetProps) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const runAction = useRequestAction();
   const [changeRole, { isLoading }] = useChangeStaffRoleMutation();
   const [role, setRole] = useState(member.role);
@@ -45,7 +47,7 @@ export function RoleSheet({ member, onClose }: RoleSheetProps) {
       </AppText>
       <Button
         label={t('common.save')}
-        isDisabled={role === member.role}
+        isDisabled={isOffline || role === member.role}
         isBusy={isLoading}
         onPress={saveRole}
       />
