@@ -283,6 +283,24 @@ test('a payout account is pending until the platform verifies it', async ({
   await expect(page.getByText('•••• 6789Verified')).toBeVisible();
 });
 
+test('saving a bank account without a code focuses the code field', async ({
+  page,
+  clinic,
+}) => {
+  await openSignedIn(page, clinic.admin);
+  await openAccountsTab(page);
+  await findButton(page, 'Payout account').click();
+  await findButton(page, 'Add bank account').click();
+  await findField(page, 'Account holder').fill('Lotus Clinic');
+  await findField(page, 'Account number').fill('50100123456789');
+  await findField(page, 'Account number again').fill('50100123456789');
+  await findField(page, 'IFSC').fill('HDFC0001234');
+
+  await findButton(page, 'Save').click();
+
+  await expect(findField(page, '6-digit code')).toBeFocused();
+});
+
 test('a saved UPI ID gives the desk a QR code for the total', async ({
   page,
   clinic,

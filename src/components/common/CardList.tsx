@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -11,7 +11,9 @@ interface CardListProps<Item> {
   items: Item[];
   /** Scrolls with the list. */
   header?: ReactNode;
+  footer?: ReactElement | null;
   renderRow(item: Item): ReactNode;
+  onEndReached?(): void;
   onRefresh(): Promise<unknown>;
 }
 
@@ -19,7 +21,9 @@ interface CardListProps<Item> {
 export function CardList<Item extends { id: string }>({
   items,
   header,
+  footer,
   renderRow,
+  onEndReached,
   onRefresh,
 }: CardListProps<Item>) {
   const pullToRefresh = usePullToRefresh(onRefresh);
@@ -35,6 +39,8 @@ export function CardList<Item extends { id: string }>({
       ListHeaderComponent={
         <View style={header ? styles.header : styles.spacer}>{header}</View>
       }
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
       // New rows arrive at the top, and must not be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

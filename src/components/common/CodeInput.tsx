@@ -1,5 +1,5 @@
-import { useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Ref, useContext, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { colors, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -7,6 +7,7 @@ import { inputStyles } from './Field';
 import { TextInputContext } from './TextInputContext';
 
 interface CodeInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   onChange(value: string): void;
@@ -17,6 +18,7 @@ interface CodeInputProps {
 
 /** One box per digit, beneath a single transparent input so that paste and autofill work. */
 export function CodeInput({
+  ref,
   label,
   value,
   onChange,
@@ -47,6 +49,7 @@ export function CodeInput({
         ))}
       </View>
       <Input
+        ref={ref}
         aria-label={label}
         value={value}
         onChangeText={text =>

@@ -25,7 +25,12 @@ export function FormCodeField<Input extends FieldValues, Output>(
       hint={t('auth.code.hint')}
       error={fieldState.error?.message}
     >
-      <CodeInput label={label} value={field.value} onChange={field.onChange} />
+      <CodeInput
+        ref={field.ref}
+        label={label}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }

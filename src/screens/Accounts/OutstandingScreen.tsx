@@ -42,7 +42,7 @@ export function OutstandingScreen({
             message={t(`billing.outstanding.${kind}.emptyMessage`)}
           />
         }
-        renderItem={appointment => (
+        renderRow={appointment => (
           <BillingAppointmentRow
             appointment={appointment}
             onPress={() =>

@@ -10,7 +10,10 @@ import {
   FormCodeField,
 } from '../../components/common/FormCodeField';
 import { FormTextField } from '../../components/common/FormTextField';
-import { currentPasswordInput } from '../../components/common/inputPresets';
+import {
+  buildNextKeyProps,
+  currentPasswordInput,
+} from '../../components/common/inputPresets';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { QueryView } from '../../components/common/QueryView';
@@ -105,6 +108,7 @@ export function DeleteAccountScreen() {
               name="password"
               label={t('common.fields.password')}
               {...currentPasswordInput}
+              {...buildNextKeyProps(() => form.setFocus('code'))}
             />
             <FormCodeField control={form.control} name="code" />
           </>

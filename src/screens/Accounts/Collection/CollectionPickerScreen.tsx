@@ -1,24 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { matchesSearch } from '../../../components/appointments/appointmentSearch';
-import { CardSegment } from '../../../components/common/Card';
+import { CardList } from '../../../components/common/CardList';
 import { DateSwitcher } from '../../../components/common/DateSwitcher';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { QueryView } from '../../../components/common/QueryView';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { TextField } from '../../../components/common/TextField';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useToday } from '../../../hooks/useServerClock';
 import {
   type AppointmentView,
   useListCollectableAppointmentsQuery,
 } from '../../../services/api';
 import type { ScreenProps } from '../../../shared/navigation';
-import { layout } from '../../../styles/layout';
 import { spacing } from '../../../styles/theme';
 import { BillingAppointmentRow } from '../components/BillingAppointmentRow';
 
@@ -29,7 +26,6 @@ export function CollectionPickerScreen({
   const [date, setDate] = useState(useToday());
   const [searchText, setSearchText] = useState('');
   const query = useListCollectableAppointmentsQuery({ date });
-  const pullToRefresh = usePullToRefresh(query.refetch);
 
   function renderAppointments(appointments: AppointmentView[]) {
     const matches = appointments.filter(appointment =>
@@ -46,28 +42,21 @@ export function CollectionPickerScreen({
       );
     }
     return (
-      <FlashList
+      <CardList
         key={`${date}:${searchText}`}
-        data={matches}
-        keyExtractor={appointment => appointment.id}
-        renderItem={({ item, index }) => (
-          <CardSegment
-            isFirst={index === 0}
-            isLast={index === matches.length - 1}
-          >
-            <BillingAppointmentRow
-              appointment={item}
-              isInDayList
-              onPress={() =>
-                navigation.replace('CollectPayment', { appointmentId: item.id })
-              }
-            />
-          </CardSegment>
+        items={matches}
+        renderRow={appointment => (
+          <BillingAppointmentRow
+            appointment={appointment}
+            isInDayList
+            onPress={() =>
+              navigation.replace('CollectPayment', {
+                appointmentId: appointment.id,
+              })
+            }
+          />
         )}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={layout.list}
-        {...pullToRefresh}
+        onRefresh={query.refetch}
       />
     );
   }
@@ -100,5 +89,5 @@ export function CollectionPickerScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

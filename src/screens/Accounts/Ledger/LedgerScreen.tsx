@@ -89,7 +89,7 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>) {
         key={`${filterKey}:${doctorId}`}
         query={query}
         emptyState={emptyState}
-        renderItem={renderTransaction}
+        renderRow={renderTransaction}
       />
     </Screen>
   );

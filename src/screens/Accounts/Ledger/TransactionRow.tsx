@@ -76,13 +76,17 @@ export function TransactionRow({
             >
               {describeTimeAndMethod(transaction)}
             </AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {t(
-                isPayout ? 'billing.ledger.notCounted' : 'billing.fields.total',
-              )}
-            </AppText>
+            {!isExpanded && (
+              <AppText variant="secondary" color="textSecondary">
+                {t(
+                  isPayout
+                    ? 'billing.ledger.notCounted'
+                    : 'billing.fields.total',
+                )}
+              </AppText>
+            )}
           </View>
-          {!isPayout && (
+          {!isExpanded && !isPayout && (
             <AppText variant="secondary" color="textSecondary">
               {t('billing.ledger.baseAndGst', {
                 base: formatAmount(transaction.basePaise),

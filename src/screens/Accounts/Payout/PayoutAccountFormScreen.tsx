@@ -94,6 +94,7 @@ export function PayoutAccountFormScreen({
         placeholder={t('billing.payout.ifscPlaceholder')}
         autoCapitalize="characters"
         autoComplete="off"
+        {...buildNextKeyProps(() => form.setFocus('code'))}
       />
       <FormCodeField control={form.control} name="code" />
     </ScrollScreen>

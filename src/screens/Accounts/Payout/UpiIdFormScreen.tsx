@@ -8,6 +8,7 @@ import {
   FormCodeField,
 } from '../../../components/common/FormCodeField';
 import { FormTextField } from '../../../components/common/FormTextField';
+import { buildNextKeyProps } from '../../../components/common/inputPresets';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollScreen } from '../../../components/common/ScrollScreen';
 import { SubmitFooter } from '../../../components/common/SubmitFooter';
@@ -63,6 +64,7 @@ export function UpiIdFormScreen({
         autoCapitalize="none"
         autoComplete="off"
         isClearable
+        {...buildNextKeyProps(() => form.setFocus('code'))}
       />
       <FormCodeField control={form.control} name="code" />
     </ScrollScreen>

@@ -27,8 +27,8 @@ export function BillingAppointmentRow({
         isInDayList
           ? formatTime(appointment.startsAt)
           : formatDateTime(appointment.startsAt),
-        appointment.doctorName,
         isInDayList && t(`appointments.status.${appointment.status}`),
+        appointment.doctorName,
       )}
       leading={
         <TokenBadge token={appointment.token} status={appointment.status} />

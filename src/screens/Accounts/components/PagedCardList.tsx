@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
-import { CardSegment } from '../../../components/common/Card';
+import { CardList } from '../../../components/common/CardList';
 import { QueryView } from '../../../components/common/QueryView';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { colors, spacing } from '../../../styles/theme';
 
 interface PagedCardListProps<Item> {
@@ -19,17 +17,16 @@ interface PagedCardListProps<Item> {
     refetch(): Promise<unknown>;
   };
   emptyState: ReactElement;
-  renderItem(item: Item): ReactElement;
+  renderRow(item: Item): ReactElement;
 }
 
 /** An infinite query's rows. Reaching the end loads the next page. */
 export function PagedCardList<Item extends { id: string }>({
   query,
   emptyState,
-  renderItem,
+  renderRow,
 }: PagedCardListProps<Item>) {
   const { t } = useTranslation();
-  const pullToRefresh = usePullToRefresh(query.refetch);
   const footer = query.isFetching ? (
     <ActivityIndicator color={colors.primary} style={styles.indicator} />
   ) : (
@@ -47,22 +44,12 @@ export function PagedCardList<Item extends { id: string }>({
         return items.length === 0 ? (
           emptyState
         ) : (
-          <FlashList
-            data={items}
-            keyExtractor={item => item.id}
-            renderItem={({ item, index }) => (
-              <CardSegment
-                isFirst={index === 0}
-                isLast={index === items.length - 1}
-              >
-                {renderItem(item)}
-              </CardSegment>
-            )}
+          <CardList
+            items={items}
+            renderRow={renderRow}
+            footer={query.hasNextPage ? footer : null}
             onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-            ListFooterComponent={query.hasNextPage ? footer : null}
-            maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
-            contentContainerStyle={styles.content}
-            {...pullToRefresh}
+            onRefresh={query.refetch}
           />
         );
       }}
@@ -71,6 +58,5 @@ export function PagedCardList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, paddingTop: spacing.md },
   indicator: { padding: spacing.lg },
 });
