@@ -117,22 +117,22 @@ test('a lost response leaves one payment', async ({ page, clinic }) => {
   await expect(findHeadlineAmount(page)).toHaveText('₹590.00');
 });
 
-/** Saves the first attempt but answers 502, and leaves the form with a stale bill. */
+/** Saves the first attempt but reports a failure. The bill stays stale until the retry. */
 async function collectWithLostResponse(page: Page) {
-  await expect(findButton(page, 'Collect ₹590.00')).toBeVisible();
-  await page.route('**/bill', route => route.fulfill({ status: 502 }));
-  await page.route(
-    '**/collections',
-    async route => {
-      await route.fetch();
-      await route.fulfill({ status: 502 });
-    },
-    { times: 1 },
+  const failure = { status: 500, json: { code: 'internal_error' } };
+  let attemptCount = 0;
+  await page.route('**/bill', route =>
+    attemptCount === 1 ? route.fulfill(failure) : route.continue(),
   );
-  const billResponse = page.waitForResponse('**/bill');
+  await page.route('**/collections', async route => {
+    attemptCount += 1;
+    const response = await route.fetch();
+    await route.fulfill(attemptCount === 1 ? failure : { response });
+  });
   await findButton(page, 'Collect ₹590.00').click();
-  await billResponse;
-  await page.unroute('**/bill');
+  await expect(
+    page.getByText(/Something went wrong on our side/),
+  ).toBeVisible();
 }
 
 test('an unchanged retry after a lost response opens the receipt', async ({
