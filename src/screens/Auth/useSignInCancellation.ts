@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
 
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useAppDispatch } from '../../shared/redux/hooks';
 import { signOut } from '../../shared/redux/sessionThunks';
 
@@ -11,20 +10,7 @@ import { signOut } from '../../shared/redux/sessionThunks';
  */
 export function useSignInCancellation(): () => void {
   const dispatch = useAppDispatch();
-  const cancelSignIn = useCallback(() => dispatch(signOut()), [dispatch]);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          cancelSignIn();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [cancelSignIn]),
-  );
-
+  const cancelSignIn = () => dispatch(signOut());
+  useBackHandler(cancelSignIn, useIsFocused());
   return cancelSignIn;
 }
