@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { TOTP } from 'otpauth';
-import { BackHandler } from 'react-native';
 
+import { mockBackButton } from '../../../dev/testing/backButton';
 import {
   fillField,
   findUser,
@@ -106,14 +106,13 @@ describe("Android's Back", () => {
   ])(
     'returns to sign-in from the %s screen',
     async (_name, isEnrolled, title) => {
-      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      const pressBack = mockBackButton();
       findUser('frontdesk').isEnrolled = isEnrolled;
       renderApp();
       await submitPassword();
       await screen.findByText(title);
-      const [, handleBackPress] = addListener.mock.lastCall!;
 
-      handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 });
+      pressBack();
 
       expect(await screen.findByText('Welcome to Baari')).toBeOnTheScreen();
     },
