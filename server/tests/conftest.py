@@ -45,6 +45,16 @@ def doctor(clinic):
 
 
 @pytest.fixture
+def patient(clinic):
+    return factories.create_patient(clinic)
+
+
+@pytest.fixture
+def appointment(doctor):
+    return factories.create_appointment(doctor)
+
+
+@pytest.fixture
 def admin_client(clinic):
     return create_role_client(clinic, "admin")
 

@@ -14,7 +14,7 @@ from baari.core.access import enforce_access_rule
 from baari.core.errors import ForbiddenError
 from baari.openapi import build_document
 from tests.support.clients import create_client, create_member_client, create_role_client
-from tests.support.factories import create_clinic, create_member
+from tests.support.factories import create_appointment, create_clinic, create_doctor, create_member
 from tests.support.route_cases import ALL_ROLES
 
 APP = Application()
@@ -102,9 +102,10 @@ def test_route_admits_only_its_roles(name, clinic):
     assert admitted_roles == CASES[name].roles
 
 
-@pytest.mark.parametrize(
-    "name", [name for name in PRIVATE_ROUTES if CASES[name].roles and has_row_reference(name)]
-)
+ROW_ROUTES = [name for name in PRIVATE_ROUTES if CASES[name].roles and has_row_reference(name)]
+
+
+@pytest.mark.parametrize("name", ROW_ROUTES)
 class TestRouteWithRowReference:
     def test_accepts_own_clinic_id(self, name, clinic, admin_client):
         request = CASES[name].build_request(clinic)
@@ -117,3 +118,35 @@ class TestRouteWithRowReference:
         request = CASES[name].build_request(create_clinic())
 
         assert admin_client.open(method=get_method(name), **request).status_code == 404
+
+
+@pytest.mark.parametrize("name", [name for name in ROW_ROUTES if "doctor" in CASES[name].roles])
+def test_route_returns_404_to_a_doctor_for_a_colleague_row(name, clinic):
+    member = create_member(clinic, "doctor")
+    create_appointment(create_doctor(clinic, staff_id=member.id))
+    client = create_member_client(member)
+    request = CASES[name].build_request(clinic)
+
+    assert client.open(method=get_method(name), **request).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("name", "location", "field"),
+    [
+        ("create_appointment", "json", "slotId"),
+        ("create_appointment", "json", "patientId"),
+        ("reschedule_appointment", "json", "slotId"),
+        ("update_doctor", "json", "departmentId"),
+        ("create_recall", "json", "patientId"),
+        ("create_recall", "json", "doctorId"),
+        ("list_audit_entries", "query_string", "staffId"),
+        ("list_audit_entries", "query_string", "patientId"),
+    ],
+)
+def test_route_returns_404_for_one_other_clinic_id_among_own_ids(
+    name, location, field, clinic, admin_client
+):
+    request = CASES[name].build_request(clinic)
+    request[location][field] = CASES[name].build_request(create_clinic())[location][field]
+
+    assert admin_client.open(method=get_method(name), **request).status_code == 404

@@ -80,7 +80,7 @@ class Appointment(IdempotentRow, Model):
     status: Mapped[AppointmentStatus] = mapped_column(server_default=AppointmentStatus.BOOKED.value)
     created_at: Mapped[CreationTime]
 
-    # Set by trigger from the slot, on insert and when `slot_id` changes.
+    # Set by trigger from the slot, on insert and when `slot_id` changes. Read-only.
     clinic_id: Mapped[UUID] = mapped_column(server_default=FetchedValue())
     doctor_id: Mapped[UUID] = mapped_column(ForeignKey("doctor.id"), server_default=FetchedValue())
     service_date: Mapped[date] = mapped_column(server_default=FetchedValue())

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from baari.appointments.booking import book_slot
+from baari.appointments.errors import InvalidTransitionError
 from baari.appointments.models import Appointment, AppointmentSource, AppointmentStatus
 from baari.appointments.queries import get_view
 from baari.appointments.rescheduling import cancel_appointment
@@ -46,5 +47,9 @@ def cancel_booking(appointment_id: UUID) -> PlatformAppointment:
     """Safe to repeat, and allowed whatever the clinic's status."""
     appointment = lock_one(select(Appointment).where(Appointment.id == appointment_id))
     if appointment.status is not AppointmentStatus.CANCELLED:
-        cancel_appointment(appointment.clinic_id, appointment.id, CancelRequest())
+        try:
+            cancel_appointment(appointment.clinic_id, appointment.id, CancelRequest())
+        except InvalidTransitionError as error:
+            # The original error carries the staff's view, which includes the patient's name.
+            raise InvalidTransitionError(error.message) from None
     return PlatformAppointment.model_validate(get_view(appointment_id))

@@ -11,6 +11,14 @@ DECLARE
     held_slot_id uuid := CASE WHEN OLD.status <> 'cancelled' THEN OLD.slot_id END;
     target record;
 BEGIN
+    IF TG_OP = 'UPDATE'
+        AND (NEW.clinic_id, NEW.doctor_id, NEW.service_date, NEW.starts_at, NEW.token)
+        IS DISTINCT FROM (OLD.clinic_id, OLD.doctor_id, OLD.service_date, OLD.starts_at, OLD.token)
+    THEN
+        RAISE generated_always USING MESSAGE =
+            'clinic_id, doctor_id, service_date, starts_at and token are derived from slot_id';
+    END IF;
+
     IF NEW.status <> 'cancelled' AND NEW.slot_id = held_slot_id THEN
         RETURN NEW;
     END IF;
@@ -49,8 +57,52 @@ BEGIN
     RETURN NEW;
 END $$;
 
-CREATE TRIGGER apply_booking BEFORE INSERT OR UPDATE OF slot_id, status ON appointment
-FOR EACH ROW EXECUTE FUNCTION apply_booking();
+CREATE TRIGGER apply_booking
+BEFORE INSERT OR UPDATE OF slot_id, status, clinic_id, doctor_id, service_date, starts_at, token
+ON appointment FOR EACH ROW EXECUTE FUNCTION apply_booking();
+"""
+
+PROTECT_BOOKED_SLOTS = """
+CREATE FUNCTION release_slot() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE slot SET state = 'open' WHERE id = OLD.slot_id;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER release_slot AFTER DELETE ON appointment
+FOR EACH ROW WHEN (OLD.status <> 'cancelled') EXECUTE FUNCTION release_slot();
+
+CREATE FUNCTION refuse_booked_slot_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    RAISE restrict_violation
+    USING MESSAGE = format('slot %s is booked, so doctor_id and starts_at are fixed', OLD.id);
+END $$;
+
+CREATE TRIGGER refuse_booked_slot_change BEFORE UPDATE OF doctor_id, starts_at ON slot
+FOR EACH ROW
+WHEN (OLD.state = 'booked' AND (OLD.doctor_id, OLD.starts_at) <> (NEW.doctor_id, NEW.starts_at))
+EXECUTE FUNCTION refuse_booked_slot_change();
+"""
+
+# The API always supplies these times. Without them, another writer's row has no queue position.
+# Triggers run in name order, so `apply_booking` has already set `starts_at`.
+SET_DEFAULT_TIMES = """
+CREATE FUNCTION set_default_times() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.checked_in_at := coalesce(NEW.checked_in_at, now());
+    NEW.queued_at := coalesce(NEW.queued_at, greatest(NEW.starts_at, NEW.checked_in_at));
+    IF NEW.status = 'in_consultation' THEN
+        NEW.started_at := coalesce(NEW.started_at, now());
+    ELSIF NEW.status = 'done' THEN
+        NEW.ended_at := coalesce(NEW.ended_at, now());
+    END IF;
+    RETURN NEW;
+END $$;
+
+CREATE TRIGGER set_default_times
+BEFORE INSERT OR UPDATE OF status, checked_in_at, queued_at, started_at, ended_at ON appointment
+FOR EACH ROW WHEN (NEW.status IN ('checked_in', 'in_consultation', 'done'))
+EXECUTE FUNCTION set_default_times();
 """
 
 NOTIFY_APPOINTMENT_CHANGE = """
@@ -68,6 +120,8 @@ CREATE FUNCTION notify_appointment_change() RETURNS trigger LANGUAGE plpgsql AS 
 BEGIN
     IF TG_OP = 'INSERT' THEN
         PERFORM notify_appointment('appointment.created', NEW);
+    ELSIF TG_OP = 'DELETE' THEN
+        PERFORM notify_appointment('appointment.updated', OLD);
     ELSE
         -- A reschedule changes two days. PostgreSQL delivers identical payloads once.
         PERFORM notify_appointment('appointment.updated', OLD);
@@ -76,7 +130,7 @@ BEGIN
     RETURN NULL;
 END $$;
 
-CREATE TRIGGER notify_appointment_change AFTER INSERT OR UPDATE ON appointment
+CREATE TRIGGER notify_appointment_change AFTER INSERT OR UPDATE OR DELETE ON appointment
 FOR EACH ROW EXECUTE FUNCTION notify_appointment_change();
 """
 
@@ -116,6 +170,8 @@ FOR EACH STATEMENT EXECUTE FUNCTION refuse_modification();
 
 def upgrade() -> None:
     op.execute(APPLY_BOOKING)
+    op.execute(PROTECT_BOOKED_SLOTS)
+    op.execute(SET_DEFAULT_TIMES)
     op.execute(NOTIFY_APPOINTMENT_CHANGE)
     op.execute(REVOKE_SESSIONS)
     op.execute(APPEND_ONLY)

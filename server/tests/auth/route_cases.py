@@ -4,11 +4,11 @@ from tests.support.route_cases import ALL_ROLES, RouteCase
 
 
 def build_device_request(clinic):
-    """Names the caller's own session, which is the only admin session, or else a stranger's."""
+    """Names the clinic's admin session if it has one, and otherwise a front desk session."""
     create_role_client(clinic, "frontdesk")
     rows = execute_sql(
         "SELECT staff_session.id FROM staff_session JOIN staff_member ON staff_member.id = staff_id"
-        " WHERE clinic_id = %s ORDER BY role = 'admin' DESC",
+        " WHERE clinic_id = %s ORDER BY role",
         [clinic.id],
     )
     return {"path": f"/auth/sessions/{rows[0][0]}"}

@@ -1,16 +1,12 @@
+from tests.appointments.actions import set_status_by_sql
 from tests.billing.actions import get_period, get_summary
 from tests.billing.factories import create_payment, create_refund
-from tests.support.environment import execute_sql
 from tests.support.factories import TODAY, create_appointment, parse_ist
 
 
 def list_outstanding_ids(client, kind, **period):
     page = get_period(client, "/collections/outstanding", kind=kind, **period).json
     return [appointment["id"] for appointment in page["items"]]
-
-
-def cancel_appointment(appointment):
-    execute_sql("UPDATE appointment SET status = 'cancelled' WHERE id = %s", [appointment.id])
 
 
 def test_done_unpaid_lists_only_finished_visits_without_a_payment(admin_client, doctor):
@@ -29,7 +25,7 @@ def test_done_unpaid_is_limited_to_the_period(admin_client, doctor):
 
 def test_paid_cancellation_is_refund_due_in_any_period(admin_client, appointment):
     create_payment(appointment)
-    cancel_appointment(appointment)
+    set_status_by_sql(appointment, "cancelled")
 
     ids = list_outstanding_ids(admin_client, "refund_due", date="2027-06-01")
 
@@ -38,7 +34,7 @@ def test_paid_cancellation_is_refund_due_in_any_period(admin_client, appointment
 
 def test_refund_clears_refund_due(admin_client, appointment):
     payment = create_payment(appointment)
-    cancel_appointment(appointment)
+    set_status_by_sql(appointment, "cancelled")
 
     create_refund(payment)
 

@@ -5,6 +5,7 @@ import pytest
 from socketio import Client
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
+from tests.appointments.actions import set_status_by_sql
 from tests.support.clients import create_access_token, create_client
 from tests.support.environment import DATABASE_NAME, DATABASE_URL, execute_sql
 from tests.support.factories import (
@@ -79,7 +80,16 @@ def test_insert_emits_created_with_ids_only(feed, doctor):
 def test_update_emits_updated(feed, doctor):
     appointment = create_appointment(doctor)
 
-    execute_sql("UPDATE appointment SET status = 'cancelled' WHERE id = %s", [appointment.id])
+    set_status_by_sql(appointment, "cancelled")
+
+    wait_until(lambda: len(feed.events) == 2)
+    assert {event for event, _ in feed.events} == {"appointment.created", "appointment.updated"}
+
+
+def test_delete_emits_updated(feed, doctor):
+    appointment = create_appointment(doctor)
+
+    execute_sql("DELETE FROM appointment WHERE id = %s", [appointment.id])
 
     wait_until(lambda: len(feed.events) == 2)
     assert {event for event, _ in feed.events} == {"appointment.created", "appointment.updated"}
@@ -126,8 +136,9 @@ def test_sign_out_closes_the_socket(connect_feed, member):
     wait_until(lambda: not feed.connected)
 
 
-def test_deactivation_closes_the_socket(feed, member):
-    execute_sql("UPDATE staff_member SET active = false WHERE id = %s", [member.id])
+@pytest.mark.parametrize("assignment", ["active = false", "role = 'accounts'"])
+def test_member_change_closes_the_socket(feed, member, assignment):
+    execute_sql(f"UPDATE staff_member SET {assignment} WHERE id = %s", [member.id])
 
     wait_until(lambda: not feed.connected)
 

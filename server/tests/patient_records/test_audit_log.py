@@ -13,11 +13,6 @@ def member(clinic):
     return create_member(clinic, "frontdesk", name="Sunita Pawar")
 
 
-@pytest.fixture
-def patient(clinic):
-    return create_patient(clinic)
-
-
 def get_page(client, **query):
     return client.get("/audit-entries", query_string=query).json
 

@@ -2,12 +2,6 @@ import pytest
 
 from tests.audit.factories import list_audit_actions
 from tests.patient_records.factories import build_identity, open_record
-from tests.support.factories import create_patient
-
-
-@pytest.fixture
-def patient(clinic):
-    return create_patient(clinic)
 
 
 @pytest.mark.parametrize("name", ["K. D'Souza", "Raju", "प्रिया"])

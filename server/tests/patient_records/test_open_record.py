@@ -20,11 +20,6 @@ from tests.support.factories import (
 
 
 @pytest.fixture
-def patient(clinic):
-    return create_patient(clinic)
-
-
-@pytest.fixture
 def failing_audit_commit():
     """The INSERT succeeds and the COMMIT fails, which is the latest that a write can fail."""
     execute_sql(

@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.clients import create_client
 from tests.support.environment import PLATFORM_SERVICE_KEY
-from tests.support.factories import create_appointment, create_clinic
+from tests.support.factories import create_clinic
 
 
 @pytest.fixture
@@ -15,11 +15,6 @@ def clinic():
         registration_no="PMC/2019/0457",
         status="live",
     )
-
-
-@pytest.fixture
-def appointment(doctor):
-    return create_appointment(doctor)
 
 
 @pytest.fixture

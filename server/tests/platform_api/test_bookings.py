@@ -8,6 +8,7 @@ from tests.support.factories import (
     TODAY,
     create_appointment,
     create_clinic,
+    create_doctor,
     create_patient,
     create_slot,
     reload_entity,
@@ -103,3 +104,15 @@ def test_finished_visit_cannot_be_cancelled(platform_client, doctor):
     response = cancel_booking(platform_client, create_appointment(doctor, status="done"))
 
     assert response.json["code"] == "invalid_transition"
+
+
+def test_refused_cancellation_returns_no_patient_data(platform_client, doctor):
+    response = cancel_booking(platform_client, create_appointment(doctor, status="done"))
+
+    assert set(response.json) == {"code", "message"}
+
+
+def test_slot_of_another_clinic_is_refused(platform_client, clinic):
+    slot = create_slot(create_doctor(create_clinic()))
+
+    assert book_slot(platform_client, clinic, slot).status_code == 404

@@ -7,14 +7,8 @@ from tests.support.factories import (
     create_clinic,
     create_doctor,
     create_member,
-    create_patient,
     reload_entity,
 )
-
-
-@pytest.fixture
-def patient(clinic):
-    return create_patient(clinic)
 
 
 def list_field(client, field):

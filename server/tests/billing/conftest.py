@@ -1,8 +1,0 @@
-import pytest
-
-from tests.support.factories import create_appointment
-
-
-@pytest.fixture
-def appointment(doctor):
-    return create_appointment(doctor)
