@@ -4,7 +4,7 @@ from datetime import date
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, case, func, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Select, case, func, literal_column, select, tuple_
 from sqlalchemy.orm import aliased
 
 from baari.appointments.models import IS_REFUND_DUE, Appointment, AppointmentStatus
@@ -68,6 +68,12 @@ SELECT_VIEWS = (
 def build_visibility_filter(actor: Actor) -> ColumnElement[bool]:
     return (Appointment.clinic_id == actor.clinic_id) & build_doctor_filter(
         actor, Appointment.doctor_id
+    )
+
+
+def select_visible_appointment(actor: Actor, appointment_id: UUID) -> Select[Appointment]:
+    return select(Appointment).where(
+        Appointment.id == appointment_id, build_visibility_filter(actor)
     )
 
 

@@ -6,17 +6,12 @@ from sqlalchemy import select
 
 from baari.appointments.models import Appointment, AppointmentStatus
 from baari.appointments.queries import list_views
-from baari.appointments.schemas import AppointmentView
+from baari.appointments.schemas import AppointmentView, BulkSlotResult
 from baari.core.clock import get_today
 from baari.doctors.service import get_doctor
 from baari.slots import blocking, publishing
 from baari.slots.models import Slot, SlotState
-from baari.slots.schemas import BulkAction, BulkSlotChanges, BulkSlotRequest
-
-
-class BulkSlotResult(BulkSlotChanges):
-    # Block: the appointments whose slots stay booked.
-    conflicts: list[AppointmentView]
+from baari.slots.schemas import BulkAction, BulkSlotRequest
 
 
 def list_conflicts(clinic_id: UUID, request: BulkSlotRequest) -> list[AppointmentView]:
@@ -43,7 +38,7 @@ def apply_bulk_action(clinic_id: UUID, request: BulkSlotRequest) -> BulkSlotResu
         changes = publishing.publish_slots(clinic_id, request)
     else:
         changes = blocking.apply_state_change(clinic_id, request)
-    # Listed after the update, so that a booking that won a slot's lock is included.
+    # Listed after the update, so that a booking that locked a slot first is included.
     return BulkSlotResult(**dict(changes), conflicts=list_conflicts(clinic_id, request))
 
 

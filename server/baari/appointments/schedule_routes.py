@@ -3,8 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from baari.appointments import schedule
-from baari.appointments.schedule import BulkSlotResult
-from baari.appointments.schemas import AppointmentList
+from baari.appointments.schemas import AppointmentList, BulkSlotResult
 from baari.auth.guards import get_actor, require_permission
 from baari.auth.permissions import Permission
 from baari.slots.schemas import BulkSlotRequest

@@ -7,6 +7,7 @@ from pydantic import model_validator
 from baari.appointments.models import AppointmentSource, AppointmentStatus, PaymentState
 from baari.core.schemas import IstDate, Schema
 from baari.patients.schemas import PatientIdentity
+from baari.slots.schemas import BulkSlotChanges
 
 
 class AppointmentQuery(Schema):
@@ -72,3 +73,8 @@ class RescheduleRequest(CancelRequest):
 class WaitEstimate(Schema):
     ahead_count: int
     wait_minutes: int
+
+
+class BulkSlotResult(BulkSlotChanges):
+    # Block: the appointments whose slots stay booked.
+    conflicts: list[AppointmentView]

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from baari.appointments import errors
 from baari.appointments.models import Appointment
 from baari.appointments.models import AppointmentStatus as Status
-from baari.appointments.queries import build_visibility_filter, get_view
+from baari.appointments.queries import build_visibility_filter, get_view, select_visible_appointment
 from baari.auth.sessions import Actor
 from baari.core.clock import get_now, get_today, to_ist_date
 from baari.core.database import db, lock_one
@@ -26,14 +26,12 @@ def check_status(appointment: Appointment, *allowed_statuses: Status) -> None:
 
 
 def lock_appointment(actor: Actor, appointment_id: UUID, *allowed_statuses: Status) -> Appointment:
-    appointment = lock_one(
-        select(Appointment).where(Appointment.id == appointment_id, build_visibility_filter(actor))
-    )
+    appointment = lock_one(select_visible_appointment(actor, appointment_id))
     check_status(appointment, *allowed_statuses)
     return appointment
 
 
-def lock_doctor_of(actor: Actor, appointment_id: UUID) -> None:
+def lock_appointment_doctor(actor: Actor, appointment_id: UUID) -> None:
     """Serialise the changes that can begin one of this doctor's consultations."""
     doctor_id = select(Appointment.doctor_id).where(
         Appointment.id == appointment_id, build_visibility_filter(actor)
@@ -73,7 +71,7 @@ def check_in_patient(actor: Actor, appointment_id: UUID) -> None:
 
 def start_consultation(actor: Actor, appointment_id: UUID, end_appointment_id: UUID | None) -> None:
     """The doctor's current consultation is ended only if it is `end_appointment_id`."""
-    lock_doctor_of(actor, appointment_id)
+    lock_appointment_doctor(actor, appointment_id)
     appointment = lock_appointment(actor, appointment_id, Status.CHECKED_IN)
     current = lock_current_consultation(appointment.doctor_id)
     if current is not None:
@@ -104,7 +102,7 @@ def mark_no_show(actor: Actor, appointment_id: UUID) -> None:
 
 
 def undo_final_status(actor: Actor, appointment_id: UUID) -> None:
-    lock_doctor_of(actor, appointment_id)
+    lock_appointment_doctor(actor, appointment_id)
     appointment = lock_appointment(actor, appointment_id, Status.DONE, Status.NO_SHOW)
     if appointment.undo_allowed_until is None or get_now() > appointment.undo_allowed_until:
         raise errors.UndoExpiredError(f"undo was allowed until {appointment.undo_allowed_until}")

@@ -8,9 +8,12 @@ from sqlalchemy import ColumnElement, Interval, func, select, type_coerce
 
 from baari.appointments.models import Appointment
 from baari.appointments.models import AppointmentStatus as Status
-from baari.appointments.queries import QUEUE_POSITION, build_visibility_filter
+from baari.appointments.queries import (
+    QUEUE_POSITION,
+    select_visible_appointment,
+)
 from baari.appointments.schemas import WaitEstimate
-from baari.appointments.transitions import check_status, lock_appointment, lock_doctor_of
+from baari.appointments.transitions import check_status, lock_appointment, lock_appointment_doctor
 from baari.auth.sessions import Actor
 from baari.core.clock import get_now
 from baari.core.database import db, fetch_one
@@ -29,7 +32,7 @@ def build_same_queue_filter(appointment: Appointment, status: Status) -> ColumnE
 
 
 def move_to_queue_end(actor: Actor, appointment_id: UUID) -> None:
-    lock_doctor_of(actor, appointment_id)
+    lock_appointment_doctor(actor, appointment_id)
     appointment = lock_appointment(actor, appointment_id, Status.CHECKED_IN)
     # A patient who checks in early is queued at the slot's start, which can be after now.
     last_queued_at = db.session.execute(
@@ -65,9 +68,7 @@ def estimate_consultation_duration(appointment: Appointment) -> timedelta:
 
 
 def estimate_wait(actor: Actor, appointment_id: UUID) -> WaitEstimate:
-    appointment = fetch_one(
-        select(Appointment).where(Appointment.id == appointment_id, build_visibility_filter(actor))
-    )
+    appointment = fetch_one(select_visible_appointment(actor, appointment_id))
     check_status(appointment, Status.CHECKED_IN)
     ahead_count = count_patients_ahead(appointment)
     wait = ahead_count * estimate_consultation_duration(appointment)

@@ -42,7 +42,7 @@ class AccountLockedError(ApiError):
 
 
 class IncorrectPasswordError(ApiError):
-    """A signed-in member's confirmation failed. It isn't a 401, because the session goes on."""
+    """A signed-in member's confirmation failed. It isn't a 401, because the session stays valid."""
 
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "incorrect_password"

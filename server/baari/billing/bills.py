@@ -1,4 +1,4 @@
-"""Appointments as billing sees them: one bill, and the lists of those with money open."""
+"""An appointment's bill, and the lists of unpaid and refund-due appointments."""
 
 from datetime import date
 from uuid import UUID
@@ -34,7 +34,7 @@ def get_bill(clinic_id: UUID, appointment_id: UUID) -> Bill:
     )
 
 
-def list_collectable(clinic_id: UUID, service_date: date) -> list[AppointmentView]:
+def list_collectable_appointments(clinic_id: UUID, service_date: date) -> list[AppointmentView]:
     return list_views(
         Appointment.clinic_id == clinic_id,
         Appointment.service_date == service_date,
@@ -65,7 +65,7 @@ def count_outstanding(clinic_id: UUID, kind: OutstandingKind, bounds: Bounds) ->
     return db.session.execute(statement).scalar_one()
 
 
-def list_outstanding(clinic_id: UUID, query: OutstandingQuery) -> OutstandingPage:
+def list_outstanding_appointments(clinic_id: UUID, query: OutstandingQuery) -> OutstandingPage:
     condition = build_outstanding_filter(clinic_id, query.kind, query.bounds)
     statement = SELECT_VIEWS.where(condition).order_by(None)
     rows, next_cursor = fetch_page(statement, Appointment.starts_at, Appointment.id, query.cursor)

@@ -55,7 +55,7 @@ def update_payment_state(appointment: Appointment) -> None:
 def record_transaction(transaction: Transaction, appointment_id: UUID | None) -> None:
     """Append a payment or a refund to an appointment that the caller has authorised.
 
-    An online payment is never refused, because its money has already moved.
+    An online payment is never refused, because the provider has already charged it.
     """
     appointment = lock_one(select(Appointment).where(Appointment.id == appointment_id))
     if transaction.kind is TransactionKind.COUNTER:

@@ -5,6 +5,7 @@ from pydantic import AfterValidator, Field, StringConstraints, ValidationInfo, f
 
 from baari.auth.schemas import TotpCode
 from baari.billing.models import PayoutAccountState
+from baari.clinics.validation import remove_separators
 from baari.core.schemas import RequiredLine, Schema
 
 
@@ -16,7 +17,7 @@ def normalize_ifsc(text: str) -> str:
 
 
 def normalize_account_number(text: str) -> str:
-    digits = re.sub(r"[\s-]", "", text)
+    digits = remove_separators(text)
     if not re.fullmatch("[0-9]{9,18}", digits):
         raise ValueError("must be 9 to 18 digits")
     return digits

@@ -1,4 +1,4 @@
-"""Where a clinic's money goes: its payout bank account and its counter UPI ID."""
+"""A clinic's payout bank account and its counter UPI ID."""
 
 from uuid import UUID
 

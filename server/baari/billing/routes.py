@@ -40,7 +40,9 @@ def collect_payment(
 @blueprint.input(AppointmentQuery, location="query", arg_name="query")
 @blueprint.output(AppointmentList)
 def list_collectable_appointments(query: AppointmentQuery) -> AppointmentList:
-    return AppointmentList(items=bills.list_collectable(get_actor().clinic_id, query.date))
+    return AppointmentList(
+        items=bills.list_collectable_appointments(get_actor().clinic_id, query.date)
+    )
 
 
 @blueprint.get("/collections/counter-summary")
@@ -63,7 +65,7 @@ def get_collection_summary(query: schemas.PeriodQuery) -> schemas.CollectionSumm
 @blueprint.input(schemas.OutstandingQuery, location="query", arg_name="query")
 @blueprint.output(schemas.OutstandingPage)
 def list_outstanding_appointments(query: schemas.OutstandingQuery) -> schemas.OutstandingPage:
-    return bills.list_outstanding(get_actor().clinic_id, query)
+    return bills.list_outstanding_appointments(get_actor().clinic_id, query)
 
 
 @blueprint.get("/transactions")

@@ -108,7 +108,7 @@ def group_subtotals(
     return groups
 
 
-def total_by_interval(
+def calculate_totals_by_interval(
     subtotals: Sequence[Subtotal], bounds: Bounds, interval: timedelta
 ) -> list[IntervalTotals]:
     start, end = bounds
@@ -117,14 +117,14 @@ def total_by_interval(
     return [IntervalTotals(starts_at=key, **calculate_totals(groups[key])) for key in starts]
 
 
-def total_by_method(
+def calculate_totals_by_method(
     subtotals: Sequence[Subtotal], methods: Sequence[PaymentMethod]
 ) -> list[MethodTotals]:
     groups = group_subtotals(subtotals, lambda row: row.method)
     return [MethodTotals(method=method, **calculate_totals(groups[method])) for method in methods]
 
 
-def total_by_person(
+def calculate_totals_by_person(
     subtotals: Sequence[Subtotal], get_person: Callable[[Subtotal], tuple[UUID | None, str | None]]
 ) -> list[PersonTotals]:
     totals = [
@@ -135,8 +135,8 @@ def total_by_person(
     return sorted(totals, key=lambda person: (-person.net_paise, person.name))
 
 
-def total_by_collector(subtotals: Sequence[Subtotal]) -> list[PersonTotals]:
-    return total_by_person(subtotals, lambda row: (row.staff_id, row.staff_name))
+def calculate_totals_by_collector(subtotals: Sequence[Subtotal]) -> list[PersonTotals]:
+    return calculate_totals_by_person(subtotals, lambda row: (row.staff_id, row.staff_name))
 
 
 def summarize_period(clinic_id: UUID, query: PeriodQuery) -> CollectionSummary:
@@ -145,10 +145,12 @@ def summarize_period(clinic_id: UUID, query: PeriodQuery) -> CollectionSummary:
     subtotals = fetch_subtotals(clinic_id, bounds, interval)
     return CollectionSummary(
         **calculate_totals(subtotals),
-        by_interval=total_by_interval(subtotals, bounds, interval),
-        by_method=total_by_method(subtotals, (*COUNTER_METHODS, PaymentMethod.ONLINE)),
-        by_doctor=total_by_person(subtotals, lambda row: (row.doctor_id, row.doctor_name)),
-        by_collector=total_by_collector(subtotals),
+        by_interval=calculate_totals_by_interval(subtotals, bounds, interval),
+        by_method=calculate_totals_by_method(subtotals, (*COUNTER_METHODS, PaymentMethod.ONLINE)),
+        by_doctor=calculate_totals_by_person(
+            subtotals, lambda row: (row.doctor_id, row.doctor_name)
+        ),
+        by_collector=calculate_totals_by_collector(subtotals),
         done_unpaid_count=count_outstanding(clinic_id, OutstandingKind.DONE_UNPAID, bounds),
         refund_due_count=count_outstanding(clinic_id, OutstandingKind.REFUND_DUE, bounds),
     )
@@ -163,6 +165,6 @@ def summarize_counter_today(clinic_id: UUID) -> CounterSummary:
     return CounterSummary(
         **calculate_totals(subtotals),
         date=today,
-        by_method=total_by_method(subtotals, COUNTER_METHODS),
-        by_collector=total_by_collector(subtotals),
+        by_method=calculate_totals_by_method(subtotals, COUNTER_METHODS),
+        by_collector=calculate_totals_by_collector(subtotals),
     )

@@ -66,7 +66,7 @@ def delete_photo(clinic_id: UUID, photo_id: UUID) -> None:
     lock_clinic(clinic_id)
     photo = get_photo(clinic_id, photo_id)
     db.session.delete(photo)
-    # The files go only after the commit, so that no row can outlive them.
+    # Delete the files after the commit, so that no row references a missing file.
     db.session.commit()
     for object_key in (photo.object_key, photo.thumbnail_object_key):
         get_media_storage().delete_object(object_key)

@@ -8,6 +8,8 @@ from baari.clinics.models import ClinicStatus
 from baari.clinics.validation import normalize_gstin, normalize_pincode
 from baari.core.schemas import OptionalLine, Paragraph, Phone, RequiredLine, Schema
 
+GstRateBasisPoints = Annotated[int, Field(ge=0, le=10_000)]
+
 
 class ClinicView(Schema):
     id: UUID
@@ -34,7 +36,7 @@ class ClinicPatch(Schema):
     registration_no: OptionalLine = ""
     gstin: Annotated[str, AfterValidator(normalize_gstin)] | None = None
     phone: Phone | None = None
-    gst_rate_basis_points: Annotated[int, Field(ge=0, le=10_000)] = 0
+    gst_rate_basis_points: GstRateBasisPoints = 0
 
 
 class ClinicPhotoUpload(Schema):

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from baari.auth.models import Role, StaffMember
+from baari.auth.models import Role
 from baari.clinics.service import lock_clinic
 from baari.core.database import db, fetch_one
 from baari.core.errors import NotFoundError, ValidationFailedError
@@ -12,6 +12,7 @@ from baari.doctors.departments import get_department
 from baari.doctors.errors import DoctorInactiveError
 from baari.doctors.models import Doctor
 from baari.doctors.schemas import DoctorRequest
+from baari.staff.members import get_member
 
 LINKABLE_ROLES = (Role.ADMIN, Role.DOCTOR)
 
@@ -35,7 +36,7 @@ def lock_doctors(clinic_id: UUID, doctor_ids: Collection[UUID]) -> Sequence[Doct
         .with_for_update(key_share=True)
     ).all()
     if len(doctors) != len(set(doctor_ids)):
-        raise NotFoundError("Doctor not found")
+        raise NotFoundError("doctor_ids must all name doctors of this clinic")
     return doctors
 
 
@@ -45,9 +46,7 @@ def check_doctor_is_active(doctor: Doctor) -> None:
 
 
 def check_login_is_linkable(clinic_id: UUID, staff_id: UUID) -> None:
-    member = fetch_one(
-        select(StaffMember).where(StaffMember.id == staff_id, StaffMember.clinic_id == clinic_id)
-    )
+    member = get_member(clinic_id, staff_id)
     if not member.active or member.role not in LINKABLE_ROLES:
         raise ValidationFailedError({"staffId": "must be an active admin or doctor"})
 

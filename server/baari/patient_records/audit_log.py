@@ -5,10 +5,10 @@ from baari.audit.models import AuditEntry
 from baari.auth.models import StaffMember
 from baari.auth.sessions import Actor
 from baari.core.clock import get_day_bounds
-from baari.core.database import fetch_one
 from baari.core.pagination import fetch_page
 from baari.patient_records.schemas import AuditEntryPage, AuditQuery
 from baari.patients.models import Patient
+from baari.staff.members import get_member
 
 SELECT_ENTRIES = (
     select(
@@ -30,12 +30,7 @@ SELECT_ENTRIES = (
 def build_conditions(actor: Actor, query: AuditQuery) -> list[ColumnElement[bool]]:
     conditions = [AuditEntry.clinic_id == actor.clinic_id]
     if query.staff_id is not None:
-        staff_id = fetch_one(
-            select(StaffMember.id).where(
-                StaffMember.id == query.staff_id, StaffMember.clinic_id == actor.clinic_id
-            )
-        )
-        conditions.append(AuditEntry.staff_id == staff_id)
+        conditions.append(AuditEntry.staff_id == get_member(actor.clinic_id, query.staff_id).id)
     if query.patient_id is not None:
         conditions.append(AuditEntry.patient_id == get_visible_patient(actor, query.patient_id).id)
     if query.date is not None:

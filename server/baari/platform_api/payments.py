@@ -1,4 +1,4 @@
-"""Money that the platform has already moved. It is recorded whatever the clinic's status."""
+"""The platform's completed payments, refunds and payouts, recorded for a clinic of any status."""
 
 from collections.abc import Callable
 from uuid import UUID, uuid5
@@ -20,7 +20,7 @@ from baari.platform_api.schemas import (
 PROVIDER_REF_NAMESPACE = UUID("6f0c2b1e-8a54-4d0b-9d57-3c1e7a9b42d6")
 
 
-def record_once(
+def record_provider_event(
     kind: TransactionKind,
     owner_id: UUID,
     event: ProviderEvent,
@@ -51,7 +51,7 @@ def record_online_payment(appointment_id: UUID, request: OnlinePaymentRequest) -
         ledger.set_amounts(payment, request.base_paise, request.gst_rate_basis_points)
         ledger.record_transaction(payment, appointment_id)
 
-    return record_once(TransactionKind.ONLINE, appointment_id, request, record)
+    return record_provider_event(TransactionKind.ONLINE, appointment_id, request, record)
 
 
 def record_online_refund(appointment_id: UUID, request: OnlineRefundRequest) -> Transaction:
@@ -66,11 +66,11 @@ def record_online_refund(appointment_id: UUID, request: OnlineRefundRequest) -> 
         refund.refund_reason = request.reason
         ledger.record_refund(refund, payment)
 
-    return record_once(TransactionKind.REFUND, appointment_id, request, record)
+    return record_provider_event(TransactionKind.REFUND, appointment_id, request, record)
 
 
 def record_payout(clinic_id: UUID, request: PayoutRequest) -> Transaction:
     def record(payout: Transaction) -> None:
         ledger.record_payout(payout, get_clinic(clinic_id).id, request.total_paise)
 
-    return record_once(TransactionKind.PAYOUT, clinic_id, request, record)
+    return record_provider_event(TransactionKind.PAYOUT, clinic_id, request, record)

@@ -9,6 +9,7 @@ from baari.billing.models import PayoutAccountState, TransactionKind
 from baari.billing.payout_schemas import PayoutAccountView
 from baari.billing.schemas import BasePaise
 from baari.clinics.models import ClinicStatus
+from baari.clinics.schemas import GstRateBasisPoints
 from baari.core.clock import get_now
 from baari.core.schemas import RequiredLine, Schema
 
@@ -99,7 +100,7 @@ class ProviderEvent(Schema):
 class OnlinePaymentRequest(ProviderEvent):
     base_paise: BasePaise
     # The rate that the patient was charged, which the clinic may since have changed.
-    gst_rate_basis_points: Annotated[int, Field(ge=0, le=10_000)]
+    gst_rate_basis_points: GstRateBasisPoints
 
 
 class OnlineRefundRequest(ProviderEvent):

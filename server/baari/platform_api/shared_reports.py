@@ -11,18 +11,18 @@ from baari.core.database import db, fetch_one
 from baari.patients.models import Patient
 from baari.platform_api.directory import IS_LIVE
 from baari.reports.models import Report
-from baari.reports.sharing import SELECT_SHARED_REPORTS
+from baari.reports.queries import SELECT_REPORTS
 
 
-def select_patient_reports(patient_id: UUID) -> Select[Report]:
+def select_shared_reports(patient_id: UUID) -> Select[Report]:
     """Raise NotFoundError unless the patient's clinic is live."""
     fetch_one(select(Patient.id).join(Clinic).where(Patient.id == patient_id, IS_LIVE))
-    return SELECT_SHARED_REPORTS.where(Appointment.patient_id == patient_id)
+    return SELECT_REPORTS.where(Appointment.patient_id == patient_id, Report.shared_with_patient)
 
 
 def list_reports(patient_id: UUID) -> Sequence[Report]:
-    return db.session.scalars(select_patient_reports(patient_id)).all()
+    return db.session.scalars(select_shared_reports(patient_id)).all()
 
 
 def get_report(patient_id: UUID, report_id: UUID) -> Report:
-    return fetch_one(select_patient_reports(patient_id).where(Report.id == report_id))
+    return fetch_one(select_shared_reports(patient_id).where(Report.id == report_id))

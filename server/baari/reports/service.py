@@ -3,8 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from baari.appointments.models import Appointment
-from baari.appointments.queries import build_visibility_filter
+from baari.appointments.queries import select_visible_appointment
 from baari.audit.models import AuditAction
 from baari.audit.service import write_audit_entry
 from baari.auth.sessions import Actor
@@ -18,11 +17,7 @@ from baari.reports.schemas import ReportUpload
 
 def get_patient_id(actor: Actor, appointment_id: UUID) -> UUID:
     """Raises NotFoundError unless `actor` may work on `appointment_id`."""
-    return fetch_one(
-        select(Appointment.patient_id).where(
-            Appointment.id == appointment_id, build_visibility_filter(actor)
-        )
-    )
+    return fetch_one(select_visible_appointment(actor, appointment_id)).patient_id
 
 
 def create_report(actor: Actor, appointment_id: UUID, upload: ReportUpload) -> Report:

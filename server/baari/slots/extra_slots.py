@@ -1,4 +1,4 @@
-"""One more slot on a day whose slots are all taken."""
+"""Creates an additional slot in the first gap of a doctor's day."""
 
 from datetime import date, datetime, time, timedelta
 from uuid import UUID

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import Select, exists, func, select
 
 from baari.auth import recovery
 from baari.auth.models import Role, StaffMember, User
@@ -33,16 +33,18 @@ def list_members(clinic_id: UUID) -> list[StaffMemberView]:
     ]
 
 
+def select_member(clinic_id: UUID, staff_id: UUID) -> Select[StaffMember]:
+    return select(StaffMember).where(StaffMember.id == staff_id, StaffMember.clinic_id == clinic_id)
+
+
+def get_member(clinic_id: UUID, staff_id: UUID) -> StaffMember:
+    return fetch_one(select_member(clinic_id, staff_id))
+
+
 def lock_member(clinic_id: UUID, staff_id: UUID) -> StaffMember:
     """Locks the clinic first, so that its admins change one at a time."""
     lock_clinic(clinic_id)
-    return lock_one(
-        select(StaffMember).where(
-            StaffMember.id == staff_id,
-            StaffMember.clinic_id == clinic_id,
-            StaffMember.user_id.is_not(None),
-        )
-    )
+    return lock_one(select_member(clinic_id, staff_id).where(StaffMember.user_id.is_not(None)))
 
 
 def is_last_admin(member: StaffMember) -> bool:

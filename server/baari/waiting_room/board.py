@@ -44,9 +44,9 @@ def mask_patient(appointment: AppointmentView) -> WaitingRoomPatient:
 
 
 def build_doctor_panel(doctor: Doctor, appointments: list[AppointmentView]) -> WaitingRoomDoctor:
-    own = [view for view in appointments if view.doctor_id == doctor.id]
-    current = next((view for view in own if view.status is Status.IN_CONSULTATION), None)
-    waiting = {view.queue_position: view for view in own if view.queue_position}
+    views = [view for view in appointments if view.doctor_id == doctor.id]
+    current = next((view for view in views if view.status is Status.IN_CONSULTATION), None)
+    waiting = {view.queue_position: view for view in views if view.queue_position}
     return WaitingRoomDoctor(
         id=doctor.id,
         name=doctor.name,
