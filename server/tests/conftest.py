@@ -1,8 +1,10 @@
 import shutil
+from uuid import uuid4
 
 import pytest
 import time_machine
 from hypothesis import settings
+from redis import Redis
 
 from baari.core.rate_limits import limiter
 from tests.support import environment, factories
@@ -62,3 +64,12 @@ def admin_client(clinic):
 @pytest.fixture
 def desk_client(clinic):
     return create_role_client(clinic, "frontdesk")
+
+
+@pytest.fixture
+def task_queue():
+    """A queue on the real Redis that no other worker consumes."""
+    name = f"baari_test_{uuid4().hex}"
+    yield name
+    with Redis.from_url(environment.REDIS_URL) as redis:
+        redis.delete(name, f"_kombu.binding.{name}")

@@ -35,7 +35,9 @@ def test_walk_in_is_created_checked_in(desk_client, doctor):
 def test_booking_ahead_is_created_booked(desk_client, doctor):
     slot = create_slot(doctor, parse_ist("10:00", "2027-01-12"))
 
-    assert book_slot(desk_client, slot, shouldCheckIn=False).json["status"] == "booked"
+    appointment = book_slot(desk_client, slot, shouldCheckIn=False).json
+
+    assert (appointment["source"], appointment["status"]) == ("walkin", "booked")
 
 
 def test_walk_in_for_tomorrow_is_refused(desk_client, doctor):

@@ -2,7 +2,7 @@ import pytest
 
 from tests.appointments.actions import post_action
 from tests.support.clients import create_role_client, run_concurrently
-from tests.support.factories import create_appointment, parse_ist, reload_entity
+from tests.support.factories import create_appointment, create_doctor, parse_ist, reload_entity
 
 
 @pytest.mark.parametrize(
@@ -93,6 +93,15 @@ def test_start_is_refused_when_another_consultation_replaced_the_named_one(desk_
     response = post_action(desk_client, waiting, "start", endAppointmentId=named.id)
 
     assert response.json["code"] == "doctor_busy"
+
+
+def test_start_does_not_end_another_doctors_consultation(desk_client, clinic, doctor):
+    other = create_appointment(create_doctor(clinic), status="in_consultation")
+    waiting = create_appointment(doctor, status="checked_in")
+
+    post_action(desk_client, waiting, "start", endAppointmentId=other.id)
+
+    assert reload_entity(other).status == "in_consultation"
 
 
 def test_one_of_concurrent_starts_succeeds(desk_client, doctor):

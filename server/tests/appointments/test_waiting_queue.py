@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -38,7 +38,7 @@ def test_move_to_end_keeps_the_token_and_check_in_time(desk_client, doctor, cloc
 
     view = post_action(desk_client, first, "move-to-end").json
 
-    assert (view["token"], view["checkedInAt"]) == (1, "2027-01-11T04:30:00Z")
+    assert (view["token"], datetime.fromisoformat(view["checkedInAt"])) == (1, parse_ist("10:00"))
 
 
 def test_move_to_end_requires_a_waiting_patient(desk_client, doctor):

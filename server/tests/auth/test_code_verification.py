@@ -88,7 +88,7 @@ def test_lock_ends_after_900_seconds(member, clock, elapsed_seconds, expected_st
     assert verify_in_new_session(member, generate_code()).status_code == expected_status
 
 
-def test_lock_leaves_open_sessions_working(member):
+def test_lock_keeps_existing_sessions_valid(member):
     client = create_member_client(member)
     fail_verification(member, 5)
 

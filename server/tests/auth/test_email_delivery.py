@@ -1,22 +1,21 @@
 """The production entry points, with a real Redis, a real worker and a local SMTP server."""
 
-import socket
-import subprocess
-import sys
-from contextlib import contextmanager
 from email import message_from_bytes, policy
-from uuid import uuid4
 
 import pytest
 import requests
 from aiosmtpd.controller import Controller
-from redis import Redis
 
 from tests.support.clients import create_access_token
 from tests.support.emails import extract_code, run_unresponsive_redis
-from tests.support.environment import REDIS_URL, SERVER_DIRECTORY
+from tests.support.environment import REDIS_URL
 from tests.support.factories import PASSWORD
-from tests.support.live_server import build_process_environment, run_live_server, wait_until
+from tests.support.live_server import (
+    find_free_port,
+    run_celery,
+    run_live_server,
+    wait_until,
+)
 
 
 @pytest.fixture(autouse=True)
@@ -41,35 +40,15 @@ class GreylistingHandler:
 
 @pytest.fixture
 def smtp_server():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    controller = Controller(GreylistingHandler(), hostname="127.0.0.1", port=port)
+    controller = Controller(GreylistingHandler(), hostname="127.0.0.1", port=find_free_port())
     controller.start()
     yield controller
     controller.stop()
 
 
-@pytest.fixture
-def task_queue():
-    """A queue that no other worker on this Redis consumes."""
-    name = f"baari_test_{uuid4().hex}"
-    yield name
-    with Redis.from_url(REDIS_URL) as redis:
-        redis.delete(name, f"_kombu.binding.{name}")
-
-
-@contextmanager
 def run_worker(**setting_overrides):
     options = ["--concurrency", "1", "--without-gossip", "--without-mingle"]
-    with subprocess.Popen(
-        [sys.executable, "-m", "celery", "--app", "baari.worker", "worker", *options],
-        cwd=SERVER_DIRECTORY,
-        env=build_process_environment(**setting_overrides),
-    ) as process:
-        try:
-            yield
-        finally:
-            process.terminate()
+    return run_celery("worker", *options, **setting_overrides)
 
 
 def test_worker_retries_until_smtp_accepts_a_usable_code(member, smtp_server, task_queue):

@@ -2,7 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.accounts import WRONG_CODE, create_session_client, sign_in, submit_code
+from tests.support.accounts import (
+    WRONG_CODE,
+    create_session_client,
+    request_password_reset,
+    sign_in,
+    submit_code,
+)
 from tests.support.clients import (
     create_client,
     create_member_client,
@@ -16,39 +22,35 @@ from tests.support.factories import create_member, generate_email
 NEW_PASSWORD = "a brand new password"
 
 
-def request_reset(email):
-    return create_client().post("/auth/forgot", json={"email": email})
-
-
 def reset_password(code, password=NEW_PASSWORD):
     return create_client().post("/auth/password/reset", json={"code": code, "password": password})
 
 
 @pytest.fixture
 def code(member):
-    request_reset(member.email)
+    request_password_reset(member.email)
     return receive_code(member.email)
 
 
 def test_unknown_and_known_emails_answer_alike(member):
-    unknown_email = request_reset(generate_email())
+    unknown_email = request_password_reset(generate_email())
 
     assert (unknown_email.status_code, unknown_email.data) == (
         202,
-        request_reset(member.email).data,
+        request_password_reset(member.email).data,
     )
 
 
 def test_unknown_email_receives_nothing():
     email = generate_email()
-    request_reset(email)
+    request_password_reset(email)
 
     assert receive_emails(email) == []
 
 
 def test_deactivated_member_receives_nothing(clinic):
     member = create_member(clinic, active=False)
-    request_reset(member.email)
+    request_password_reset(member.email)
 
     assert receive_emails(member.email) == []
 
@@ -100,7 +102,7 @@ def test_concurrent_resets_redeem_the_code_once(code):
 
 
 def test_reset_revokes_the_codes_of_other_emails(member, code):
-    request_reset(member.email)
+    request_password_reset(member.email)
     later_code = receive_code(member.email)
     reset_password(code)
 
@@ -127,13 +129,15 @@ def test_code_is_not_stored(member, code):
 
 
 def test_sixth_request_for_an_email_is_throttled(member):
-    statuses = [request_reset(member.email).status_code for _ in range(6)]
+    statuses = [request_password_reset(member.email).status_code for _ in range(6)]
 
     assert statuses == [202, 202, 202, 202, 202, 429]
 
 
 def test_broker_outage_answers_alike_for_any_email(member):
     with disconnect_broker():
-        codes = {request_reset(email).json["code"] for email in (member.email, generate_email())}
+        codes = {
+            request_password_reset(email).json["code"] for email in (member.email, generate_email())
+        }
 
     assert codes == {"task_queue_unavailable"}

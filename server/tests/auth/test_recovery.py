@@ -4,10 +4,11 @@ from tests.support.accounts import (
     complete_enrolment,
     create_session_client,
     recover_account,
+    request_password_reset,
     sign_in,
     submit_code,
 )
-from tests.support.clients import create_client, generate_code
+from tests.support.clients import generate_code
 from tests.support.emails import receive_code
 from tests.support.environment import get_app
 from tests.support.factories import PASSWORD, create_member
@@ -89,7 +90,7 @@ def test_colleague_code_is_refused(clinic, codes):
 
 
 def test_password_reset_code_is_refused(member):
-    create_client().post("/auth/forgot", json={"email": member.email})
+    request_password_reset(member.email)
 
     assert recover_account(member, receive_code(member.email)).json["code"] == "invalid_code"
 

@@ -39,3 +39,9 @@ def export_rows(client, period="day", date=TODAY):
 
 def count_transactions(clinic):
     return execute_sql("SELECT count(*) FROM transaction WHERE clinic_id = %s", [clinic.id])[0][0]
+
+
+def set_gst_rate(clinic, basis_points):
+    execute_sql(
+        "UPDATE clinic SET gst_rate_basis_points = %s WHERE id = %s", [basis_points, clinic.id]
+    )

@@ -3,17 +3,16 @@ from uuid import uuid4
 
 import pytest
 
-from tests.billing.actions import collect_payment, count_transactions, get_bill, list_ledger
+from tests.billing.actions import (
+    collect_payment,
+    count_transactions,
+    get_bill,
+    list_ledger,
+    set_gst_rate,
+)
 from tests.billing.factories import create_payment
 from tests.support.clients import create_role_client, run_concurrently
-from tests.support.environment import execute_sql
 from tests.support.factories import create_appointment, reload_entity
-
-
-def set_gst_rate(clinic, basis_points):
-    execute_sql(
-        "UPDATE clinic SET gst_rate_basis_points = %s WHERE id = %s", [basis_points, clinic.id]
-    )
 
 
 def test_collection_adds_18_percent_gst_by_default(desk_client, appointment):

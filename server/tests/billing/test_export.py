@@ -6,7 +6,7 @@ from tests.billing.factories import create_payment, create_payout, create_refund
 from tests.support.factories import create_appointment, create_member, create_patient, parse_ist
 
 
-def create_payment_by(clinic, doctor, patient_name):
+def create_patient_payment(clinic, doctor, patient_name):
     patient = create_patient(clinic, name=patient_name)
     return create_payment(create_appointment(doctor, patient=patient))
 
@@ -56,14 +56,14 @@ def test_file_starts_with_a_utf8_byte_order_mark(admin_client):
 
 @pytest.mark.parametrize("name", ["Rao, Anil", 'Anil "Raju" Rao', "प्रिया", "கார்த்திக்", "<b>"])
 def test_name_is_one_unchanged_cell(admin_client, clinic, doctor, name):
-    create_payment_by(clinic, doctor, name)
+    create_patient_payment(clinic, doctor, name)
 
     assert export_rows(admin_client)[0]["Patient"] == name
 
 
 @pytest.mark.parametrize("name", ["=1+1", "+91 98220", "-2+3", "@SUM(A1)"])
 def test_name_is_never_a_formula(admin_client, clinic, doctor, name):
-    create_payment_by(clinic, doctor, name)
+    create_patient_payment(clinic, doctor, name)
 
     assert export_rows(admin_client)[0]["Patient"] == f"'{name}"
 

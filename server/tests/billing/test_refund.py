@@ -3,7 +3,13 @@ from uuid import uuid4
 
 import pytest
 
-from tests.billing.actions import collect_payment, count_transactions, get_bill, refund_payment
+from tests.billing.actions import (
+    collect_payment,
+    count_transactions,
+    get_bill,
+    refund_payment,
+    set_gst_rate,
+)
 from tests.billing.factories import create_payment, create_refund
 from tests.support.clients import run_concurrently
 from tests.support.environment import execute_sql
@@ -26,7 +32,7 @@ def test_refund_names_the_receipt_that_it_reverses(admin_client, payment):
 
 
 def test_refund_uses_the_rate_of_its_payment(admin_client, clinic, payment):
-    execute_sql("UPDATE clinic SET gst_rate_basis_points = 0 WHERE id = %s", [clinic.id])
+    set_gst_rate(clinic, 0)
 
     assert refund_payment(admin_client, payment.id).json["gstPaise"] == 9005
 

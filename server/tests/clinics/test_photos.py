@@ -1,12 +1,11 @@
-from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 
 from tests.clinics.factories import create_photos, upload_photo
 from tests.support.clients import run_concurrently
 from tests.support.environment import MEDIA_DIRECTORY
+from tests.support.images import build_image, open_image
 
 
 def list_photo_ids(client):
@@ -33,13 +32,11 @@ def test_cover_photo_is_listed_first(admin_client):
 
 @pytest.mark.parametrize(("variant", "expected_width"), [("image", 960), ("thumbnail", 480)])
 def test_photo_is_served_in_two_sizes(admin_client, variant, expected_width):
-    content = BytesIO()
-    Image.new("RGB", (960, 640)).save(content, "JPEG")
-    photo_id = upload_photo(admin_client, content=content.getvalue()).json["id"]
+    photo_id = upload_photo(admin_client, content=build_image(size=(960, 640))).json["id"]
 
     response = admin_client.get(f"/clinic/photos/{photo_id}/{variant}")
 
-    assert Image.open(BytesIO(response.data)).width == expected_width
+    assert open_image(response.data).width == expected_width
 
 
 def test_eleventh_photo_is_refused_and_not_stored(admin_client, clinic):

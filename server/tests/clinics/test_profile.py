@@ -47,6 +47,12 @@ def test_update_keeps_omitted_fields(admin_client):
     assert after == before | {"city": "Pune"}
 
 
+def test_gst_rate_defaults_to_an_unconfirmed_18_percent(admin_client):
+    clinic = admin_client.get("/clinic").json
+
+    assert (clinic["gstRateBasisPoints"], clinic["isGstRateConfirmed"]) == (1800, False)
+
+
 def test_saving_the_default_gst_rate_confirms_it(admin_client):
     response = admin_client.patch("/clinic", json={"gstRateBasisPoints": 1800})
 

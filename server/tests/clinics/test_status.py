@@ -57,7 +57,7 @@ def test_reactivating_a_doctor_makes_the_clinic_live_again(live_client, doctor):
 def test_concurrent_deactivations_of_all_doctors_leave_draft(live_client, clinic, doctor):
     doctors = [doctor, create_doctor(clinic), create_doctor(clinic)]
 
-    run_concurrently(lambda each: live_client.post(f"/doctors/{each.id}/deactivate"), doctors)
+    run_concurrently(lambda doctor: live_client.post(f"/doctors/{doctor.id}/deactivate"), doctors)
 
     assert get_checklist(live_client)["status"] == "draft"
 
@@ -76,3 +76,14 @@ def test_appointments_stay_workable_after_a_return_to_draft(live_client, doctor)
     live_client.post(f"/doctors/{doctor.id}/deactivate")
 
     assert live_client.post(f"/appointments/{appointment.id}/check-in").status_code == 200
+
+
+def test_appointments_stay_workable_at_a_suspended_clinic():
+    clinic = create_clinic(status="suspended")
+    appointment = create_appointment(create_doctor(clinic))
+
+    response = create_role_client(clinic, "frontdesk").post(
+        f"/appointments/{appointment.id}/check-in"
+    )
+
+    assert response.status_code == 200

@@ -1,3 +1,4 @@
+import fsspec
 import pytest
 
 from baari.core.media import MediaStorage, build_image_response, get_media_storage
@@ -10,9 +11,14 @@ def app_context():
         yield
 
 
+@pytest.fixture(params=["", "memory://"], ids=["directory", "non-directory URL"])
+def media_url(request, tmp_path):
+    return f"{request.param}{tmp_path}"
+
+
 @pytest.fixture
-def storage(tmp_path):
-    return MediaStorage(str(tmp_path))
+def storage(media_url):
+    return MediaStorage(media_url)
 
 
 def test_object_is_read_back_unchanged(storage):
@@ -21,18 +27,20 @@ def test_object_is_read_back_unchanged(storage):
     assert storage.read_object(object_key) == b"chest x-ray"
 
 
-def test_object_is_encrypted_on_disk(storage, tmp_path):
+def test_stored_object_is_encrypted(storage, media_url):
     object_key = storage.create_object("reports", b"chest x-ray")
 
-    assert b"chest x-ray" not in (tmp_path / object_key).read_bytes()
+    with fsspec.open(f"{media_url}/{object_key}") as file:
+        assert b"chest x-ray" not in file.read()
 
 
-def test_deleted_object_leaves_no_file(storage, tmp_path):
+def test_deleted_object_leaves_no_file(storage, media_url):
     object_key = storage.create_object("reports", b"chest x-ray")
 
     storage.delete_object(object_key)
 
-    assert not (tmp_path / object_key).exists()
+    filesystem, path = fsspec.url_to_fs(f"{media_url}/{object_key}")
+    assert not filesystem.exists(path)
 
 
 def test_image_response_forbids_caching():

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.billing.factories import create_payment
+from tests.patient_records.factories import build_identity
 from tests.support.clients import run_concurrently
 from tests.support.factories import (
     TODAY,
@@ -14,11 +15,11 @@ from tests.support.factories import (
     reload_entity,
 )
 
-IDENTITY = {"name": "Asha Kulkarni", "phone": "9822012345", "birthYear": 1975, "sex": "f"}
-
 
 def register_patient(client, clinic, **overrides):
-    response = client.post(f"/platform/clinics/{clinic.id}/patients", json=IDENTITY | overrides)
+    response = client.post(
+        f"/platform/clinics/{clinic.id}/patients", json=build_identity(**overrides)
+    )
     return response.json["id"]
 
 

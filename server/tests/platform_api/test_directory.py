@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.clinics.factories import create_photos
+from tests.patient_records.factories import build_identity
 from tests.support.factories import (
     TODAY,
     create_appointment,
@@ -12,8 +13,6 @@ from tests.support.factories import (
     create_slot,
     parse_ist,
 )
-
-IDENTITY = {"name": "Meera Joshi", "phone": "9822012345", "birthYear": 1992, "sex": "f"}
 
 
 def list_clinic_ids(client):
@@ -97,7 +96,9 @@ class TestClinicThatIsNotLive:
         assert get_slots(platform_client, doctor).status_code == 404
 
     def test_takes_no_patient(self, platform_client, clinic):
-        response = platform_client.post(f"/platform/clinics/{clinic.id}/patients", json=IDENTITY)
+        response = platform_client.post(
+            f"/platform/clinics/{clinic.id}/patients", json=build_identity()
+        )
 
         assert response.status_code == 404
 

@@ -7,6 +7,7 @@ import pytest
 from baari.recalls.tasks import enqueue_recall_digests, send_recall_digest
 from tests.recalls.factories import create_recall
 from tests.support.clients import run_concurrently
+from tests.support.emails import list_sent_emails
 from tests.support.environment import get_app
 from tests.support.factories import create_clinic, create_doctor, create_member, parse_ist
 
@@ -22,11 +23,6 @@ def get_task(task):
 
 def send_digest(member):
     get_task(send_recall_digest)(str(member.id))
-
-
-def list_emails(member):
-    emails = get_app().extensions["mailer"].emails
-    return [email for email in emails if email["recipient"] == member.email]
 
 
 def list_enqueued_ids():
@@ -66,7 +62,7 @@ def test_email_holds_the_count_and_no_patient_data(doctor, member):
 
     send_digest(member)
 
-    assert list_emails(member) == [
+    assert list_sent_emails(member.email) == [
         {
             "recipient": member.email,
             "subject": "2 recalls are due",
@@ -81,7 +77,7 @@ def test_no_email_is_sent_when_nothing_is_due(doctor, member):
 
     send_digest(member)
 
-    assert list_emails(member) == []
+    assert list_sent_emails(member.email) == []
 
 
 def test_suspended_clinic_gets_no_email():
@@ -91,7 +87,7 @@ def test_suspended_clinic_gets_no_email():
 
     send_digest(member)
 
-    assert list_emails(member) == []
+    assert list_sent_emails(member.email) == []
 
 
 def test_concurrent_duplicates_send_one_email(doctor, member):
@@ -99,7 +95,7 @@ def test_concurrent_duplicates_send_one_email(doctor, member):
 
     run_concurrently(send_digest, [member] * 5)
 
-    assert [email["subject"] for email in list_emails(member)] == ["1 recall is due"]
+    assert [email["subject"] for email in list_sent_emails(member.email)] == ["1 recall is due"]
 
 
 def test_retry_after_an_smtp_failure_sends_the_email(doctor, member):
@@ -113,7 +109,7 @@ def test_retry_after_an_smtp_failure_sends_the_email(doctor, member):
 
     send_digest(member)
 
-    assert len(list_emails(member)) == 1
+    assert len(list_sent_emails(member.email)) == 1
 
 
 def test_next_day_sends_another_email(doctor, member, clock):
@@ -123,4 +119,4 @@ def test_next_day_sends_another_email(doctor, member, clock):
 
     send_digest(member)
 
-    assert len(list_emails(member)) == 2
+    assert len(list_sent_emails(member.email)) == 2

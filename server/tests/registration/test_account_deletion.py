@@ -1,5 +1,9 @@
 import pytest
 
+from tests.audit.factories import create_audit_entry
+from tests.billing.actions import list_ledger
+from tests.billing.factories import create_payment
+from tests.slots.factories import read_slot_states
 from tests.staff.factories import accept_invitation, invite_colleague
 from tests.support.accounts import WRONG_CODE
 from tests.support.clients import create_member_client, generate_code, run_concurrently
@@ -10,7 +14,6 @@ from tests.support.factories import (
     create_clinic,
     create_doctor,
     create_member,
-    create_patient,
     create_slot,
     reload_entity,
 )
@@ -50,12 +53,8 @@ def test_deletion_ends_the_session(desk_client):
     assert desk_client.get("/me").status_code == 401
 
 
-def test_deletion_keeps_audit_entries(clinic, member):
-    execute_sql(
-        "INSERT INTO audit_entry (clinic_id, staff_id, patient_id, action, at, device)"
-        " VALUES (%s, %s, %s, 'view', now(), 'Pixel 8')",
-        [clinic.id, member.id, create_patient(clinic).id],
-    )
+def test_deletion_keeps_audit_entries(member, patient):
+    create_audit_entry(member, patient)
 
     delete_account(create_member_client(member))
 
@@ -64,6 +63,15 @@ def test_deletion_keeps_audit_entries(clinic, member):
         " WHERE staff_id = %s",
         [member.id],
     ) == [("Neha Patil", None)]
+
+
+def test_deletion_keeps_ledger_rows(admin_client, clinic, appointment):
+    collector = create_member(clinic, "frontdesk", name="Sunita Pawar")
+    create_payment(appointment, staff_id=collector.id)
+
+    delete_account(create_member_client(collector))
+
+    assert [row["staffName"] for row in list_ledger(admin_client)["items"]] == ["Sunita Pawar"]
 
 
 def test_deletion_unlinks_the_doctor(clinic, member):
@@ -91,7 +99,7 @@ def test_last_admin_is_refused_without_consent(admin_client):
     assert (response.status_code, response.json["code"]) == (409, "last_admin")
 
 
-def test_two_admins_deleting_at_once_leave_one(clinic):
+def test_two_admins_deleting_concurrently_leave_one(clinic):
     clients = [create_member_client(create_member(clinic, "admin")) for _ in range(2)]
 
     responses = run_concurrently(delete_account, clients)
@@ -124,9 +132,7 @@ class TestLastAdminWithConsent:
 
         delete_account(admin_client, shouldCloseClinic=True)
 
-        assert execute_sql(
-            "SELECT state FROM slot WHERE doctor_id = %s ORDER BY starts_at", [doctor.id]
-        ) == [("blocked",), ("booked",)]
+        assert read_slot_states(doctor) == ["blocked", "booked"]
 
     def test_invitations_are_revoked(self, admin_client):
         code = invite_colleague(admin_client)

@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tests.staff.factories import accept_invitation, invite_colleague
-from tests.support.accounts import complete_enrolment, create_session_client
+from tests.support.accounts import complete_enrolment, create_session_client, sign_up
 from tests.support.clients import create_client, run_concurrently
-from tests.support.factories import PASSWORD, create_clinic, create_member, generate_email
+from tests.support.factories import create_clinic, create_member, generate_email
 
 
 def preview_invitation(code):
@@ -59,8 +59,7 @@ def test_blank_name_gets_a_field_error(admin_client):
 
 def test_acceptance_replaces_an_unenrolled_sign_up(admin_client):
     email = generate_email()
-    body = {"email": email, "password": PASSWORD, "clinicName": "Lotus Clinic"}
-    sign_up_client = create_session_client(create_client().post("/auth/signup", json=body))
+    sign_up_client = create_session_client(sign_up(email=email))
 
     response = accept_invitation(invite_colleague(admin_client, email))
 

@@ -1,4 +1,4 @@
-def test_name_is_saved_without_stray_spaces(desk_client):
+def test_name_is_saved_with_normalized_whitespace(desk_client):
     desk_client.patch("/me", json={"name": " प्रिया  D'Souza "})
 
     assert desk_client.get("/me").json["name"] == "प्रिया D'Souza"

@@ -1,18 +1,12 @@
 import pytest
 
-from tests.support.accounts import complete_enrolment
-from tests.support.clients import create_client
+from tests.support.accounts import complete_enrolment, create_session_client, sign_in, sign_up
 from tests.support.environment import execute_sql
-from tests.support.factories import PASSWORD, create_member, generate_email
-
-
-def sign_up(**overrides):
-    body = {"email": generate_email(), "password": PASSWORD, "clinicName": "Lotus Clinic"}
-    return create_client().post("/auth/signup", json=body | overrides)
+from tests.support.factories import create_member, generate_email
 
 
 def test_sign_up_session_cannot_read_data():
-    assert create_client(sign_up().json["accessToken"]).get("/me").status_code == 403
+    assert create_session_client(sign_up()).get("/me").status_code == 403
 
 
 def test_enrolled_owner_is_admin_of_a_draft_clinic():
@@ -30,7 +24,7 @@ def test_sign_up_creates_the_general_department():
 
 
 def test_code_is_refused_before_a_secret_is_issued():
-    client = create_client(sign_up().json["accessToken"])
+    client = create_session_client(sign_up())
 
     response = client.post("/auth/totp/verify", json={"code": "123456", "device": "Pixel 8"})
 
@@ -39,15 +33,11 @@ def test_code_is_refused_before_a_secret_is_issued():
 
 def test_abandoned_sign_up_resumes_with_the_same_secret():
     email = generate_email()
-    first_enrolment = create_client(sign_up(email=email).json["accessToken"]).post(
-        "/auth/totp/enrol"
-    )
+    first_enrolment = create_session_client(sign_up(email=email)).post("/auth/totp/enrol")
 
-    session = create_client().post("/auth/signin", json={"email": email, "password": PASSWORD}).json
+    second_enrolment = create_session_client(sign_in(email)).post("/auth/totp/enrol")
 
-    assert (
-        create_client(session["accessToken"]).post("/auth/totp/enrol").json == first_enrolment.json
-    )
+    assert second_enrolment.json == first_enrolment.json
 
 
 def test_sign_up_returns_409_for_a_registered_email(clinic):

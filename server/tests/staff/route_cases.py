@@ -3,14 +3,14 @@ from tests.support.factories import create_member
 from tests.support.route_cases import ADMIN, RouteCase
 
 
-def build_member_case(action, **arguments):
+def create_member_case(action, **arguments):
     def build_request(clinic):
         return {"path": f"/staff/{create_member(clinic, 'frontdesk').id}/{action}", **arguments}
 
     return RouteCase(ADMIN, build_request)
 
 
-def build_invitation_case(path_suffix):
+def create_invitation_case(path_suffix):
     def build_request(clinic):
         return {"path": f"/staff/invitations/{create_invitation(clinic).id}{path_suffix}"}
 
@@ -19,11 +19,11 @@ def build_invitation_case(path_suffix):
 
 ROUTE_CASES = {
     "list_staff": RouteCase(ADMIN),
-    "change_staff_role": build_member_case("role", json={"role": "accounts"}),
-    "deactivate_staff_member": build_member_case("deactivate"),
-    "reactivate_staff_member": build_member_case("reactivate"),
-    "reset_staff_authenticator": build_member_case("reset-authenticator"),
+    "change_staff_role": create_member_case("role", json={"role": "accounts"}),
+    "deactivate_staff_member": create_member_case("deactivate"),
+    "reactivate_staff_member": create_member_case("reactivate"),
+    "reset_staff_authenticator": create_member_case("reset-authenticator"),
     "create_invitation": RouteCase(ADMIN),
-    "resend_invitation": build_invitation_case("/resend"),
-    "revoke_invitation": build_invitation_case(""),
+    "resend_invitation": create_invitation_case("/resend"),
+    "revoke_invitation": create_invitation_case(""),
 }

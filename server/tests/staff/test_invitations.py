@@ -5,6 +5,7 @@ import pytest
 from tests.staff.factories import accept_invitation, invite_colleague, send_invitation
 from tests.support.clients import create_role_client
 from tests.support.emails import disconnect_broker, receive_code, receive_emails
+from tests.support.environment import execute_sql
 from tests.support.factories import create_clinic, create_member, generate_email
 
 
@@ -103,3 +104,11 @@ def test_failed_resend_keeps_the_previous_code(admin_client):
         admin_client.post(f"{get_invitation_path(admin_client)}/resend")
 
     assert accept_invitation(code).status_code == 201
+
+
+def test_code_is_not_stored(admin_client, email):
+    code = invite_colleague(admin_client, email)
+
+    (row,) = execute_sql("SELECT * FROM invitation WHERE email = %s", [email])
+
+    assert code.replace("-", "") not in str(row).replace("-", "")

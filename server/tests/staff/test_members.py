@@ -3,7 +3,12 @@ from datetime import timedelta
 import pytest
 
 from tests.staff.factories import accept_invitation, invite_colleague
-from tests.support.accounts import complete_enrolment, recover_account, sign_in
+from tests.support.accounts import (
+    complete_enrolment,
+    create_session_client,
+    recover_account,
+    sign_in,
+)
 from tests.support.clients import create_member_client, run_concurrently
 from tests.support.environment import execute_sql
 from tests.support.factories import create_clinic, create_member
@@ -111,6 +116,12 @@ def test_reset_code_leads_to_a_new_enrolment(admin_client, member):
     code = reset_authenticator(admin_client, member).json["code"]
 
     assert complete_enrolment(recover_account(member, code)).get("/me").json["id"] == str(member.id)
+
+
+def test_password_alone_cannot_enrol_after_a_reset(admin_client, member):
+    reset_authenticator(admin_client, member)
+
+    assert create_session_client(sign_in(member.email)).post("/auth/totp/enrol").status_code == 403
 
 
 def test_reset_shows_in_the_list(admin_client, member):

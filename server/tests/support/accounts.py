@@ -1,7 +1,7 @@
-"""The requests of sign-in and enrolment."""
+"""The requests of sign-up, sign-in, enrolment and recovery."""
 
 from tests.support.clients import create_client, generate_code
-from tests.support.factories import PASSWORD
+from tests.support.factories import PASSWORD, generate_email
 
 WRONG_CODE = "000000"
 
@@ -27,3 +27,12 @@ def complete_enrolment(response):
 
 def recover_account(member, code):
     return create_session_client(sign_in(member.email)).post("/auth/recover", json={"code": code})
+
+
+def sign_up(**overrides):
+    body = {"email": generate_email(), "password": PASSWORD, "clinicName": "Lotus Clinic"}
+    return create_client().post("/auth/signup", json=body | overrides)
+
+
+def request_password_reset(email):
+    return create_client().post("/auth/forgot", json={"email": email})

@@ -8,20 +8,29 @@ from unittest.mock import patch
 from tests.support.environment import get_app
 
 
-def run_queued_tasks():
+def consume_task_messages():
     celery = get_app().extensions["celery"]
     with celery.connection_for_read() as connection, connection.SimpleQueue("celery") as queue:
         while queue.qsize():
             message = queue.get_nowait()
             message.ack()
-            args, _, _ = message.decode()
-            celery.tasks[message.headers["task"]](*args)
+            yield message
+
+
+def run_queued_tasks():
+    for message in consume_task_messages():
+        args, _, _ = message.decode()
+        get_app().extensions["celery"].tasks[message.headers["task"]](*args)
+
+
+def list_sent_emails(recipient):
+    emails = get_app().extensions["mailer"].emails
+    return [email for email in emails if email["recipient"] == recipient]
 
 
 def receive_emails(recipient):
     run_queued_tasks()
-    emails = get_app().extensions["mailer"].emails
-    return [email for email in emails if email["recipient"] == recipient]
+    return list_sent_emails(recipient)
 
 
 def extract_code(body):

@@ -19,9 +19,19 @@ from baari.core.media import MediaStorage
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 BASE_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost"))
-DATABASE_NAME = f"baari_test_{uuid4().hex[:12]}"
-DATABASE_URL = BASE_URL.set(database=DATABASE_NAME).render_as_string(hide_password=False)
-MAINTENANCE_URL = BASE_URL.set(database="postgres").render_as_string(hide_password=False)
+
+
+def generate_database_name():
+    return f"baari_test_{uuid4().hex[:12]}"
+
+
+def build_database_url(name):
+    return BASE_URL.set(database=name).render_as_string(hide_password=False)
+
+
+DATABASE_NAME = generate_database_name()
+DATABASE_URL = build_database_url(DATABASE_NAME)
+MAINTENANCE_URL = build_database_url("postgres")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
 MEDIA_DIRECTORY = Path(tempfile.gettempdir()) / DATABASE_NAME
 PLATFORM_SERVICE_KEY = "p" * 32
@@ -52,28 +62,37 @@ class RecordingMailer:
 @contextmanager
 def create_temporary_database():
     """Yield the URL of an empty database."""
-    name = f"baari_test_{uuid4().hex[:12]}"
-    with psycopg.connect(MAINTENANCE_URL, autocommit=True) as connection:
-        connection.execute(f"CREATE DATABASE {name}")
-        try:
-            yield BASE_URL.set(database=name).render_as_string(hide_password=False)
-        finally:
-            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+    name = generate_database_name()
+    create_empty_database(name)
+    try:
+        yield build_database_url(name)
+    finally:
+        drop_database(name)
 
 
 def build_alembic_config(database_url=DATABASE_URL):
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
-def create_database():
+def create_empty_database(name):
     with psycopg.connect(MAINTENANCE_URL, autocommit=True) as connection:
-        connection.execute(f"CREATE DATABASE {DATABASE_NAME}")
+        connection.execute(f"CREATE DATABASE {name}")
+
+
+def create_database():
+    create_empty_database(DATABASE_NAME)
     command.upgrade(build_alembic_config(), "head")
 
 
-def drop_database():
+def drop_database(name=DATABASE_NAME):
+    """WITH (FORCE) needs a superuser if an autovacuum worker is connected; a plain DROP doesn't."""
     with psycopg.connect(MAINTENANCE_URL, autocommit=True) as connection:
-        connection.execute(f"DROP DATABASE {DATABASE_NAME} WITH (FORCE)")
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(f"DROP DATABASE {name}")
 
 
 @cache

@@ -73,3 +73,11 @@ def run_gunicorn(log_file=None, **setting_overrides):
 def run_live_server(**setting_overrides):
     with run_gunicorn(**setting_overrides) as server:
         yield server.url
+
+
+def run_celery(*arguments, **setting_overrides):
+    return run_process(
+        [sys.executable, "-m", "celery", "--app", "baari.worker", *arguments],
+        cwd=SERVER_DIRECTORY,
+        env=build_process_environment(**setting_overrides),
+    )

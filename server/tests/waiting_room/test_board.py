@@ -1,3 +1,6 @@
+from datetime import datetime
+from unittest.mock import ANY
+
 import pytest
 
 from tests.support.environment import execute_sql
@@ -28,12 +31,20 @@ def test_board_holds_only_tokens_and_initials(board_client, doctor):
                 "currentPatient": {
                     "token": 1,
                     "initials": "A. K.",
-                    "startedAt": "2027-01-11T04:30:00Z",
+                    "startedAt": ANY,
                 },
                 "waitingPatients": [{"token": 2, "initials": "A. K.", "startedAt": None}],
             }
         ],
     }
+
+
+def test_current_patient_has_the_start_time(board_client, doctor):
+    create_appointment(doctor, status="in_consultation")
+
+    (panel,) = get_panels(board_client)
+
+    assert datetime.fromisoformat(panel["currentPatient"]["startedAt"]) == parse_ist("10:00")
 
 
 def test_waiting_patients_follow_the_queue_order(board_client, desk_client, doctor):
