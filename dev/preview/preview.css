@@ -97,3 +97,12 @@ textarea:focus {
   font: 17px AnekLatin-SemiBold;
   cursor: pointer;
 }
+
+/*
+ * The browser's stack navigator sets `display: none` on a covered screen, whose list then measures
+ * every row as 0 px high and renders them all. A phone keeps the covered screen's layout.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
