@@ -1,5 +1,5 @@
 /** Accounting periods. Weeks run from Monday to Sunday, as on the server. */
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
@@ -9,7 +9,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import type { PeriodSelection } from '../../shared/navigation/billing';
 import { formatDate, shiftDate } from '../../shared/utils/dates';
 
-function toIsoDate(day: UTCDate): string {
+function toIsoDate(day: Date): string {
   return formatISO(day, { representation: 'date' });
 }
 
@@ -18,7 +18,7 @@ export function getPeriodDates({
   period,
   date,
 }: PeriodSelection): [string, string] {
-  const day = new UTCDate(date);
+  const day = new UTCDateMini(date);
   switch (period) {
     case 'day':
       return [date, date];

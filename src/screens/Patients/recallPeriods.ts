@@ -1,4 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { add } from 'date-fns/add';
 import { format } from 'date-fns/format';
 
@@ -14,5 +14,5 @@ export const RECALL_PERIODS = Object.keys(DURATIONS) as RecallPeriod[];
 
 /** A month after 31 January is the last day of February. */
 export function calculateDueDate(today: string, period: RecallPeriod): string {
-  return format(add(new UTCDate(today), DURATIONS[period]), 'yyyy-MM-dd');
+  return format(add(new UTCDateMini(today), DURATIONS[period]), 'yyyy-MM-dd');
 }

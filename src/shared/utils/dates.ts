@@ -2,7 +2,8 @@
  * Dates and times in Indian Standard Time, whatever the device's time zone.
  * A `date` is `YYYY-MM-DD`; an `Instant` is an ISO 8601 string or epoch milliseconds.
  */
-import { UTCDate } from '@date-fns/utc';
+// Unlike the package's root, this entry creates no `Intl` formatters at start-up.
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -19,7 +20,7 @@ export function toEpochMs(instant: Instant): number {
 
 /** IST has a fixed offset, which avoids `Intl` time zones; Hermes supports them unevenly. */
 export function formatInstant(instant: Instant, pattern: string): string {
-  return format(new UTCDate(toEpochMs(instant) + IST_OFFSET_MS), pattern);
+  return format(new UTCDateMini(toEpochMs(instant) + IST_OFFSET_MS), pattern);
 }
 
 export function toIstDate(instant: Instant): string {
@@ -38,7 +39,7 @@ export function formatDateTime(instant: Instant): string {
 
 /** "Mon, 11 Jan" by default. */
 export function formatDate(date: string, pattern = 'EEE, d MMM'): string {
-  return format(new UTCDate(date), pattern);
+  return format(new UTCDateMini(date), pattern);
 }
 
 /** Formats `HH:MM` as "11:30 am". */
@@ -52,11 +53,14 @@ export function getHourStartMs(nowMs: number): number {
 }
 
 export function shiftDate(date: string, dayCount: number): string {
-  return format(addDays(new UTCDate(date), dayCount), ISO_DATE_PATTERN);
+  return format(addDays(new UTCDateMini(date), dayCount), ISO_DATE_PATTERN);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(new UTCDate(endDate), new UTCDate(startDate));
+  return differenceInCalendarDays(
+    new UTCDateMini(endDate),
+    new UTCDateMini(startDate),
+  );
 }
 
 export function countElapsedMinutes(start: Instant, nowMs: number): number {
