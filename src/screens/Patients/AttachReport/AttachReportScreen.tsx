@@ -139,18 +139,34 @@ export function AttachReportScreen({
         </ScreenHeader>
       }
       footer={
-        <Button
-          label={
-            remainingUploads.length === 0
-              ? t('records.attach.upload')
-              : t('records.attach.uploadCount', {
-                  count: remainingUploads.length,
-                })
-          }
-          isBusy={isUploading}
-          isDisabled={remainingUploads.length === 0}
-          onPress={() => startUploads(remainingUploads)}
-        />
+        <>
+          {/* Beside Upload, so that nobody shares a report without seeing the switch. */}
+          <RowCard>
+            <SwitchRow
+              title={t('records.report.share')}
+              subtitle={t(
+                sharing.value
+                  ? 'records.report.sharedHint'
+                  : 'records.report.privateHint',
+              )}
+              value={sharing.value}
+              isDisabled={areDetailsLocked}
+              onChange={sharing.onChange}
+            />
+          </RowCard>
+          <Button
+            label={
+              remainingUploads.length === 0
+                ? t('records.attach.upload')
+                : t('records.attach.uploadCount', {
+                    count: remainingUploads.length,
+                  })
+            }
+            isBusy={isUploading}
+            isDisabled={remainingUploads.length === 0}
+            onPress={() => startUploads(remainingUploads)}
+          />
+        </>
       }
     >
       <Section
@@ -174,19 +190,6 @@ export function AttachReportScreen({
         returnKeyType="done"
         readOnly={areDetailsLocked}
       />
-      <RowCard>
-        <SwitchRow
-          title={t('records.report.share')}
-          subtitle={t(
-            sharing.value
-              ? 'records.report.sharedHint'
-              : 'records.report.privateHint',
-          )}
-          value={sharing.value}
-          isDisabled={areDetailsLocked}
-          onChange={sharing.onChange}
-        />
-      </RowCard>
     </ScrollScreen>
   );
 }
