@@ -21,12 +21,10 @@ const layers = [
 
 const zones = [
   { target: './src', from: './dev' },
-  ...layers
-    .slice(1)
-    .map((target, index) => ({
-      target,
-      from: layers.slice(0, index + 1).flat(),
-    })),
+  ...layers.slice(1).map((target, index) => ({
+    target,
+    from: layers.slice(0, index + 1).flat(),
+  })),
   ...areas.map(area => ({
     target: `./src/screens/${area}`,
     from: './src/screens',

@@ -61,8 +61,11 @@ def load_signing_key() -> jwt.Key:
 
 
 def create_session(staff_id: UUID, scope: SessionScope, device: str = "") -> str:
-    """Return the new session's access token."""
+    """Return the new session's access token. Also deletes the member's expired sessions."""
     now = get_now()
+    db.session.execute(
+        delete(Session).where(Session.staff_id == staff_id, Session.expires_at <= now)
+    )
     lifetime = FULL_LIFETIME if scope is SessionScope.FULL else PASSWORD_ONLY_LIFETIME
     session = Session(
         staff_id=staff_id, scope=scope, device=device, last_used_at=now, expires_at=now + lifetime

@@ -16,6 +16,8 @@ T = TypeVar("T")
 
 CONNECTION_OPTIONS = (
     "--statement_timeout=60s",
+    # In a zone with daylight saving time, arithmetic on loaded instants can be an hour off.
+    "--timezone=UTC",
     # JIT compilation and parallel workers take longer to start than these queries take to run.
     "--jit=off",
     "--max_parallel_workers_per_gather=0",
@@ -88,7 +90,7 @@ def fetch_dicts(statement: Select[*tuple[Any, ...]]) -> list[dict[str, Any]]:
 def lock_one(statement: Select[T]) -> T:
     """Like `fetch_one`, holding FOR NO KEY UPDATE until the transaction ends.
 
-    Lock order: doctor, appointment, slot, token counter.
+    Lock order: clinic, doctor, appointment, slot, counter.
     """
     return fetch_one(
         statement.with_for_update(key_share=True).execution_options(populate_existing=True)

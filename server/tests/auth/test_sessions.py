@@ -49,3 +49,14 @@ def test_member_change_ends_the_session(clinic, assignment):
 
 def test_malformed_access_token_is_refused():
     assert create_client("not-a-jwt").get("/me").status_code == 401
+
+
+def test_new_session_deletes_the_members_expired_sessions(clinic, clock):
+    member = create_member(clinic)
+    create_member_client(member, "password_only")
+    clock.shift(600)
+
+    create_member_client(member)
+
+    rows = execute_sql("SELECT scope FROM staff_session WHERE staff_id = %s", [member.id])
+    assert rows == [("full",)]

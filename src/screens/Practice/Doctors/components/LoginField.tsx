@@ -36,12 +36,10 @@ export function LoginField({ control, linkedStaffId }: LoginFieldProps) {
       hint={t('practice.doctors.loginHint')}
       options={[
         { value: null, label: t('practice.doctors.noLogin') },
-        ...members
-          .filter(isLinkable)
-          .map(({ id, name, email }) => ({
-            value: id,
-            label: joinDetails(name, email),
-          })),
+        ...members.filter(isLinkable).map(({ id, name, email }) => ({
+          value: id,
+          label: joinDetails(name, email),
+        })),
       ]}
       value={field.value}
       onChange={field.onChange}
