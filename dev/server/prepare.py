@@ -27,7 +27,7 @@ def create_database(database_url: str, should_reset: bool) -> None:
         database_url, dbname="postgres", autocommit=True, connect_timeout=5
     ) as connection:
         if should_reset:
-            connection.execute(SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
+            connection.execute(SQL("DROP DATABASE IF EXISTS {}").format(identifier))
         if connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount == 0:
             connection.execute(SQL("CREATE DATABASE {}").format(identifier))
 
