@@ -22,7 +22,7 @@ module.exports = {
     advanceTimers: true,
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './jest.preload.js'],
   setupFilesAfterEnv: ['./jest.setup.js'],
   transformIgnorePatterns: [
     `node_modules/(?!(${esModulePackages.join('|')})/)`,
