@@ -2,16 +2,11 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { formatISO } from 'date-fns/formatISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { PeriodSelection } from '../../shared/navigation/billing';
-import { formatDate, shiftDate } from '../../shared/utils/dates';
-
-function toIsoDate(day: Date): string {
-  return formatISO(day, { representation: 'date' });
-}
+import { formatDate, shiftDate, toIsoDate } from '../../shared/utils/dates';
 
 /** The first and the last date of the period. */
 export function getPeriodDates({

@@ -1,6 +1,7 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { add } from 'date-fns/add';
-import { format } from 'date-fns/format';
+
+import { toIsoDate } from '../../shared/utils/dates';
 
 const DURATIONS = {
   week: { weeks: 1 },
@@ -14,5 +15,5 @@ export const RECALL_PERIODS = Object.keys(DURATIONS) as RecallPeriod[];
 
 /** A month after 31 January is the last day of February. */
 export function calculateDueDate(today: string, period: RecallPeriod): string {
-  return format(add(new UTCDateMini(today), DURATIONS[period]), 'yyyy-MM-dd');
+  return toIsoDate(add(new UTCDateMini(today), DURATIONS[period]));
 }

@@ -52,8 +52,13 @@ export function getHourStartMs(nowMs: number): number {
   return nowMs - ((nowMs + IST_OFFSET_MS) % (60 * MINUTE_MS));
 }
 
+/** Formats `day`, a UTCDateMini, as `YYYY-MM-DD`. */
+export function toIsoDate(day: Date): string {
+  return format(day, ISO_DATE_PATTERN);
+}
+
 export function shiftDate(date: string, dayCount: number): string {
-  return format(addDays(new UTCDateMini(date), dayCount), ISO_DATE_PATTERN);
+  return toIsoDate(addDays(new UTCDateMini(date), dayCount));
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
