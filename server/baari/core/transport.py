@@ -5,10 +5,10 @@ from collections.abc import Iterable
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, Response, request
-from flask_compress import Compress
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from baari.config import Settings
+from baari.core.compression import compress_response
 from baari.core.errors import HttpsRequiredError
 
 STRICT_TRANSPORT_SECURITY = "max-age=63072000; includeSubDomains"
@@ -43,15 +43,7 @@ def add_security_headers(response: Response) -> Response:
 
 def configure_transport(app: Flask, settings: Settings) -> None:
     """Call it after `create_socketio`, so that the middleware wraps the feed."""
-    app.config.update(
-        COMPRESS_MIMETYPES=["application/json", "text/csv"],
-        # Android's HTTP client accepts only gzip. Level 1 keeps most of the gain for half the time.
-        COMPRESS_ALGORITHM=["gzip"],
-        COMPRESS_LEVEL=1,
-        COMPRESS_MIN_SIZE=1024,
-        COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
-    )
-    Compress(app)
+    app.after_request(compress_response)
     app.after_request(add_security_headers)
 
     wsgi_app = RequireHttps(app.wsgi_app) if settings.is_https_required else app.wsgi_app
