@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from baari.appointments.errors import SlotUnavailableError
 from baari.appointments.models import Appointment, AppointmentSource
@@ -14,6 +14,10 @@ from baari.patients.service import create_patient
 from baari.slots.models import Slot
 from baari.slots.service import get_slot
 
+SELECT_PATIENT_ID = select(Patient.id).where(
+    Patient.id == bindparam("patient_id"), Patient.clinic_id == bindparam("clinic_id")
+)
+
 
 def get_bookable_slot(clinic_id: UUID, slot_id: UUID) -> Slot:
     """Check the slot's time. The appointment trigger checks its state, under a lock."""
@@ -26,9 +30,7 @@ def get_bookable_slot(clinic_id: UUID, slot_id: UUID) -> Slot:
 def resolve_patient_id(clinic_id: UUID, request: BookingRequest) -> UUID:
     if request.new_patient is not None:
         return create_patient(clinic_id, request.new_patient).id
-    return fetch_one(
-        select(Patient.id).where(Patient.id == request.patient_id, Patient.clinic_id == clinic_id)
-    )
+    return fetch_one(SELECT_PATIENT_ID, {"patient_id": request.patient_id, "clinic_id": clinic_id})
 
 
 def book_slot(clinic_id: UUID, request: BookingRequest, source: AppointmentSource) -> None:

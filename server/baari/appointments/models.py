@@ -2,10 +2,10 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import FetchedValue, ForeignKey, ForeignKeyConstraint, Index, text
+from sqlalchemy import FetchedValue, ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from baari.core.database import CreationTime, Model
+from baari.core.database import CreationTime, Model, build_literal
 from baari.core.idempotency import IdempotentRow
 
 
@@ -36,6 +36,7 @@ class Appointment(IdempotentRow, Model):
     __tablename__ = "appointment"
     __table_args__ = (
         ForeignKeyConstraint(["patient_id", "clinic_id"], ["patient.id", "patient.clinic_id"]),
+        UniqueConstraint("id", "doctor_id"),
         Index(
             "uq_appointment_slot",
             "slot_id",
@@ -100,8 +101,10 @@ class Appointment(IdempotentRow, Model):
     unrefunded_payment_count: Mapped[int] = mapped_column(server_default="0")
 
 
-IS_REFUND_DUE = (Appointment.unrefunded_payment_count > 1) | (
-    (Appointment.unrefunded_payment_count > 0) & (Appointment.status == AppointmentStatus.CANCELLED)
+IS_UNPAID = Appointment.unrefunded_payment_count == build_literal(0)
+IS_REFUND_DUE = (Appointment.unrefunded_payment_count > build_literal(1)) | (
+    (Appointment.unrefunded_payment_count > build_literal(0))
+    & (Appointment.status == build_literal(AppointmentStatus.CANCELLED))
 )
 
 

@@ -1,27 +1,26 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import bindparam, exists, select
 
 from baari.appointments.models import Appointment
-from baari.appointments.queries import build_visibility_filter
-from baari.auth.models import Role
+from baari.appointments.queries import IS_APPOINTMENT_VISIBLE
 from baari.auth.sessions import Actor
 from baari.core.database import fetch_one
+from baari.doctors.scope import ACTOR_CLINIC_ID, IS_ACTOR_DOCTOR, bind_actor
 from baari.patients.models import Patient
 
+HAS_VISIBLE_APPOINTMENT = (
+    exists().where(Appointment.patient_id == Patient.id, IS_APPOINTMENT_VISIBLE).correlate(Patient)
+)
+# The clinic's patients; for the doctor role, those who have booked that doctor.
+IS_PATIENT_VISIBLE = (Patient.clinic_id == ACTOR_CLINIC_ID) & (
+    ~IS_ACTOR_DOCTOR | HAS_VISIBLE_APPOINTMENT
+)
 
-def build_patient_filter(actor: Actor) -> ColumnElement[bool]:
-    """Admit the clinic's patients; for the doctor role, those who have booked that doctor."""
-    is_in_clinic = Patient.clinic_id == actor.clinic_id
-    if actor.role is not Role.DOCTOR:
-        return is_in_clinic
-    has_visible_appointment = (
-        exists()
-        .where(Appointment.patient_id == Patient.id, build_visibility_filter(actor))
-        .correlate(Patient)
-    )
-    return is_in_clinic & has_visible_appointment
+SELECT_VISIBLE_PATIENT = select(Patient).where(
+    Patient.id == bindparam("patient_id"), IS_PATIENT_VISIBLE
+)
 
 
 def get_visible_patient(actor: Actor, patient_id: UUID) -> Patient:
-    return fetch_one(select(Patient).where(Patient.id == patient_id, build_patient_filter(actor)))
+    return fetch_one(SELECT_VISIBLE_PATIENT, bind_actor(actor, patient_id=patient_id))

@@ -1,19 +1,22 @@
 """Appointment reads. They select columns, which is twice as fast as loading entities."""
 
 from datetime import date
+from typing import Any
 from uuid import UUID
 
+from msgspec import Struct
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Select, case, func, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, case, func, select, tuple_
 from sqlalchemy.orm import aliased
 
 from baari.appointments.models import IS_REFUND_DUE, Appointment, AppointmentStatus
 from baari.appointments.schemas import AppointmentView
 from baari.auth.sessions import Actor
-from baari.core.database import fetch_dicts
+from baari.core.database import Parameters, build_literal, fetch_dicts, fetch_one
 from baari.core.errors import NotFoundError
+from baari.core.json_query import JsonListQuery
 from baari.doctors.models import Doctor
-from baari.doctors.scope import build_doctor_filter
+from baari.doctors.scope import ACTOR_CLINIC_ID, bind_actor, build_doctor_filter
 from baari.patients.models import Patient
 
 view_list_adapter = TypeAdapter(list[AppointmentView])
@@ -28,8 +31,7 @@ QUEUE_POSITION = case(
         .where(
             Waiting.doctor_id == Appointment.doctor_id,
             Waiting.service_date == Appointment.service_date,
-            # Not a parameter, so that the prepared statement's plan can use the partial index.
-            Waiting.status == literal_column(f"'{AppointmentStatus.CHECKED_IN}'"),
+            Waiting.status == build_literal(AppointmentStatus.CHECKED_IN),
             tuple_(Waiting.queued_at, Waiting.token)
             <= tuple_(Appointment.queued_at, Appointment.token),
         )
@@ -60,34 +62,50 @@ SELECT_VIEWS = (
         Appointment.undo_allowed_until,
     )
     .join(Patient, Patient.id == Appointment.patient_id)
-    .join(Doctor, Doctor.id == Appointment.doctor_id)
+    # The second condition keeps the join from scanning other clinics' doctors.
+    .join(
+        Doctor, (Doctor.id == Appointment.doctor_id) & (Doctor.clinic_id == Appointment.clinic_id)
+    )
     .order_by(Appointment.starts_at, Doctor.name, Appointment.token)
 )
 
+IS_APPOINTMENT_VISIBLE = (Appointment.clinic_id == ACTOR_CLINIC_ID) & build_doctor_filter(
+    Appointment.doctor_id
+)
+HAS_APPOINTMENT_ID = Appointment.id == bindparam("appointment_id")
 
-def build_visibility_filter(actor: Actor) -> ColumnElement[bool]:
-    return (Appointment.clinic_id == actor.clinic_id) & build_doctor_filter(
-        actor, Appointment.doctor_id
-    )
+SELECT_VISIBLE_APPOINTMENT = select(Appointment).where(HAS_APPOINTMENT_ID, IS_APPOINTMENT_VISIBLE)
+SELECT_VIEW = SELECT_VIEWS.where(HAS_APPOINTMENT_ID)
+SELECT_VISIBLE_VIEW = SELECT_VIEW.where(IS_APPOINTMENT_VISIBLE)
+SELECT_DAY = SELECT_VIEWS.where(
+    IS_APPOINTMENT_VISIBLE, Appointment.service_date == bindparam("service_date")
+)
+DAY_QUERY = JsonListQuery(SELECT_DAY)
 
 
-def select_visible_appointment(actor: Actor, appointment_id: UUID) -> Select[Appointment]:
-    return select(Appointment).where(
-        Appointment.id == appointment_id, build_visibility_filter(actor)
-    )
+def get_visible_appointment(actor: Actor, appointment_id: UUID) -> Appointment:
+    return fetch_one(SELECT_VISIBLE_APPOINTMENT, bind_actor(actor, appointment_id=appointment_id))
 
 
 def list_views(*conditions: ColumnElement[bool]) -> list[AppointmentView]:
     return view_list_adapter.validate_python(fetch_dicts(SELECT_VIEWS.where(*conditions)))
 
 
-def get_view(appointment_id: UUID, *conditions: ColumnElement[bool]) -> AppointmentView:
-    """Without `conditions`, the caller must already have authorised `appointment_id`."""
-    views = list_views(Appointment.id == appointment_id, *conditions)
-    if not views:
-        raise NotFoundError(f"appointment {appointment_id} not found")
-    return views[0]
+def fetch_view(statement: Select[*tuple[Any, ...]], parameters: Parameters) -> AppointmentView:
+    rows = fetch_dicts(statement, parameters)
+    if not rows:
+        raise NotFoundError(f"appointment {parameters['appointment_id']} not found")
+    return AppointmentView.model_validate(rows[0])
 
 
-def list_day(actor: Actor, service_date: date) -> list[AppointmentView]:
-    return list_views(build_visibility_filter(actor), Appointment.service_date == service_date)
+def get_view(appointment_id: UUID) -> AppointmentView:
+    """The caller must already have authorised `appointment_id`."""
+    return fetch_view(SELECT_VIEW, {"appointment_id": appointment_id})
+
+
+def get_visible_view(actor: Actor, appointment_id: UUID) -> AppointmentView:
+    return fetch_view(SELECT_VISIBLE_VIEW, bind_actor(actor, appointment_id=appointment_id))
+
+
+def list_day(actor: Actor, service_date: date) -> list[Struct]:
+    return DAY_QUERY.fetch_items(bind_actor(actor, service_date=service_date))

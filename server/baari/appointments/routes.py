@@ -26,8 +26,7 @@ blueprint = APIBlueprint("appointments", __name__, url_prefix="/appointments")
 @blueprint.input(AppointmentQuery, location="query", arg_name="query")
 @blueprint.output(AppointmentList)
 def list_appointments(query: AppointmentQuery) -> Response:
-    # `jsonify` encodes the model in one pass; APIFlask would first convert it to dicts.
-    return jsonify(AppointmentList(items=queries.list_day(get_actor(), query.date)))
+    return jsonify(items=queries.list_day(get_actor(), query.date))
 
 
 @blueprint.post("")
@@ -43,7 +42,7 @@ def create_appointment(body: BookingRequest) -> AppointmentView:
 @require_permission(Permission.RUN_CONSULTATIONS)
 @blueprint.output(AppointmentView)
 def get_appointment(appointment_id: UUID) -> AppointmentView:
-    return queries.get_view(appointment_id, queries.build_visibility_filter(get_actor()))
+    return queries.get_visible_view(get_actor(), appointment_id)
 
 
 @blueprint.post("/<uuid:appointment_id>/check-in")

@@ -3,18 +3,33 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from baari.appointments import errors
 from baari.appointments.models import Appointment
 from baari.appointments.models import AppointmentStatus as Status
-from baari.appointments.queries import build_visibility_filter, get_view, select_visible_appointment
+from baari.appointments.queries import SELECT_VISIBLE_APPOINTMENT, get_view
 from baari.auth.sessions import Actor
 from baari.core.clock import get_now, get_today, to_ist_date
-from baari.core.database import db, lock_one
+from baari.core.database import add_row_lock, build_literal, db, fetch_one
 from baari.doctors.models import Doctor
+from baari.doctors.scope import bind_actor
 
 UNDO_WINDOW = timedelta(hours=24)
+
+LOCK_APPOINTMENT = add_row_lock(SELECT_VISIBLE_APPOINTMENT)
+LOCK_DOCTOR = add_row_lock(
+    select(Doctor.id).where(
+        Doctor.id
+        == SELECT_VISIBLE_APPOINTMENT.with_only_columns(Appointment.doctor_id).scalar_subquery()
+    )
+)
+LOCK_CONSULTATION = add_row_lock(
+    select(Appointment).where(
+        Appointment.doctor_id == bindparam("doctor_id"),
+        Appointment.status == build_literal(Status.IN_CONSULTATION),
+    )
+)
 
 
 def check_status(appointment: Appointment, *allowed_statuses: Status) -> None:
@@ -26,25 +41,18 @@ def check_status(appointment: Appointment, *allowed_statuses: Status) -> None:
 
 
 def lock_appointment(actor: Actor, appointment_id: UUID, *allowed_statuses: Status) -> Appointment:
-    appointment = lock_one(select_visible_appointment(actor, appointment_id))
+    appointment = fetch_one(LOCK_APPOINTMENT, bind_actor(actor, appointment_id=appointment_id))
     check_status(appointment, *allowed_statuses)
     return appointment
 
 
 def lock_appointment_doctor(actor: Actor, appointment_id: UUID) -> None:
     """Serialise the changes that can begin one of this doctor's consultations."""
-    doctor_id = select(Appointment.doctor_id).where(
-        Appointment.id == appointment_id, build_visibility_filter(actor)
-    )
-    lock_one(select(Doctor.id).where(Doctor.id == doctor_id.scalar_subquery()))
+    fetch_one(LOCK_DOCTOR, bind_actor(actor, appointment_id=appointment_id))
 
 
 def lock_current_consultation(doctor_id: UUID) -> Appointment | None:
-    return db.session.scalar(
-        select(Appointment)
-        .where(Appointment.doctor_id == doctor_id, Appointment.status == Status.IN_CONSULTATION)
-        .with_for_update(key_share=True)
-    )
+    return db.session.scalar(LOCK_CONSULTATION, {"doctor_id": doctor_id})
 
 
 def join_queue(appointment: Appointment, slot_start: datetime) -> None:

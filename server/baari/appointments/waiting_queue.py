@@ -8,10 +8,7 @@ from sqlalchemy import ColumnElement, Interval, func, select, type_coerce
 
 from baari.appointments.models import Appointment
 from baari.appointments.models import AppointmentStatus as Status
-from baari.appointments.queries import (
-    QUEUE_POSITION,
-    select_visible_appointment,
-)
+from baari.appointments.queries import QUEUE_POSITION, get_visible_appointment
 from baari.appointments.schemas import WaitEstimate
 from baari.appointments.transitions import check_status, lock_appointment, lock_appointment_doctor
 from baari.auth.sessions import Actor
@@ -68,7 +65,7 @@ def estimate_consultation_duration(appointment: Appointment) -> timedelta:
 
 
 def estimate_wait(actor: Actor, appointment_id: UUID) -> WaitEstimate:
-    appointment = fetch_one(select_visible_appointment(actor, appointment_id))
+    appointment = get_visible_appointment(actor, appointment_id)
     check_status(appointment, Status.CHECKED_IN)
     ahead_count = count_patients_ahead(appointment)
     wait = ahead_count * estimate_consultation_duration(appointment)

@@ -8,7 +8,7 @@ from baari.auth.models import Session, SessionScope
 from baari.auth.schemas import SignedInDevice
 from baari.auth.sessions import IS_SESSION_CURRENT, Actor, revoke_session
 from baari.core.clock import get_now
-from baari.core.database import db, fetch_one
+from baari.core.database import fetch_dicts, fetch_one
 
 
 def list_devices(actor: Actor) -> list[SignedInDevice]:
@@ -23,7 +23,7 @@ def list_devices(actor: Actor) -> list[SignedInDevice]:
         )
         .order_by(is_current.desc(), Session.last_used_at.desc())
     )
-    rows = db.session.execute(statement, {"now": get_now()})
+    rows = fetch_dicts(statement, {"now": get_now()})
     return [SignedInDevice.model_validate(row) for row in rows]
 
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -10,10 +11,11 @@ from sqlalchemy import bindparam, delete, select, update
 from baari.auth.models import Role, Session, SessionScope, StaffMember, User
 from baari.config import get_settings
 from baari.core.clock import get_now
-from baari.core.database import db
+from baari.core.database import db, execute_core
 from baari.core.errors import UnauthenticatedError
 
 JWT_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 4096
 PASSWORD_ONLY_LIFETIME = timedelta(minutes=10)
 FULL_LIFETIME = timedelta(days=14)
 IDLE_TIMEOUT = timedelta(hours=24)
@@ -56,8 +58,8 @@ class Actor:
     last_used_at: datetime
 
 
-def load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().jwt_secret.get_secret_value(), JWT_ALGORITHM)
+def get_jwt_secret() -> str:
+    return get_settings().jwt_secret.get_secret_value()
 
 
 def create_session(staff_id: UUID, scope: SessionScope, device: str = "") -> str:
@@ -73,17 +75,23 @@ def create_session(staff_id: UUID, scope: SessionScope, device: str = "") -> str
     db.session.add(session)
     db.session.flush()
     claims = {"sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, load_signing_key(), JWT_ALGORITHM)
+    return jwt.encode(claims, jwt.Key.load(get_jwt_secret(), JWT_ALGORITHM), JWT_ALGORITHM)
+
+
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def decode_session_id(access_token: str, jwt_secret: str) -> UUID:
+    """A cached token may since have expired, but its session's `expires_at` is the same instant."""
+    try:
+        claims = jwt.decode(access_token, jwt.Key.load(jwt_secret, JWT_ALGORITHM), [JWT_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise UnauthenticatedError("access_token is invalid or expired") from None
+    return UUID(claims["sid"])
 
 
 def authenticate_token(access_token: str) -> Actor:
-    try:
-        claims = jwt.decode(access_token, load_signing_key(), [JWT_ALGORITHM])
-    except jwt.InvalidTokenError:
-        raise UnauthenticatedError("access_token is invalid or expired") from None
-
+    session_id = decode_session_id(access_token, get_jwt_secret())
     now = get_now()
-    row = db.session.execute(SELECT_ACTOR, {"session_id": UUID(claims["sid"]), "now": now}).first()
+    row = execute_core(SELECT_ACTOR, {"session_id": session_id, "now": now}).first()
     if row is None:
         raise UnauthenticatedError("session has ended")
 

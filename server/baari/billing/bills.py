@@ -3,11 +3,12 @@
 from datetime import date
 from uuid import UUID
 
+from msgspec import Struct
 from sqlalchemy import ColumnElement, func, select
 
-from baari.appointments.models import IS_REFUND_DUE, Appointment, AppointmentStatus
-from baari.appointments.queries import SELECT_VIEWS, get_view, list_views
-from baari.appointments.schemas import AppointmentView
+from baari.appointments.models import IS_REFUND_DUE, IS_UNPAID, Appointment, AppointmentStatus
+from baari.appointments.queries import SELECT_DAY, SELECT_VIEWS, get_visible_view
+from baari.auth.sessions import Actor
 from baari.billing.payout_settings import find_upi_id
 from baari.billing.periods import Bounds
 from baari.billing.queries import list_payments
@@ -15,14 +16,19 @@ from baari.billing.schemas import Bill, OutstandingKind, OutstandingPage, Outsta
 from baari.clinics.models import Clinic
 from baari.core.clock import to_ist_date
 from baari.core.database import db
+from baari.core.json_query import JsonListQuery
 from baari.core.pagination import fetch_page
+from baari.doctors.scope import bind_actor
 from baari.doctors.service import get_doctor
 
-IS_UNPAID = Appointment.unrefunded_payment_count == 0
+COLLECTABLE_QUERY = JsonListQuery(
+    SELECT_DAY.where(Appointment.status != AppointmentStatus.CANCELLED, IS_UNPAID)
+)
 
 
-def get_bill(clinic_id: UUID, appointment_id: UUID) -> Bill:
-    appointment = get_view(appointment_id, Appointment.clinic_id == clinic_id)
+def get_bill(actor: Actor, appointment_id: UUID) -> Bill:
+    appointment = get_visible_view(actor, appointment_id)
+    clinic_id = actor.clinic_id
     clinic = db.session.get_one(Clinic, clinic_id)
     return Bill(
         appointment=appointment,
@@ -34,13 +40,8 @@ def get_bill(clinic_id: UUID, appointment_id: UUID) -> Bill:
     )
 
 
-def list_collectable_appointments(clinic_id: UUID, service_date: date) -> list[AppointmentView]:
-    return list_views(
-        Appointment.clinic_id == clinic_id,
-        Appointment.service_date == service_date,
-        Appointment.status != AppointmentStatus.CANCELLED,
-        IS_UNPAID,
-    )
+def list_collectable_appointments(actor: Actor, service_date: date) -> list[Struct]:
+    return COLLECTABLE_QUERY.fetch_items(bind_actor(actor, service_date=service_date))
 
 
 def build_outstanding_filter(
@@ -69,4 +70,4 @@ def list_outstanding_appointments(clinic_id: UUID, query: OutstandingQuery) -> O
     condition = build_outstanding_filter(clinic_id, query.kind, query.bounds)
     statement = SELECT_VIEWS.where(condition).order_by(None)
     rows, next_cursor = fetch_page(statement, Appointment.starts_at, Appointment.id, query.cursor)
-    return OutstandingPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
+    return OutstandingPage(items=rows, next_cursor=next_cursor)

@@ -3,15 +3,16 @@
 import csv
 from collections.abc import Iterable, Iterator
 from decimal import Decimal
+from functools import lru_cache
 from io import StringIO
 from uuid import UUID
 
 from baari.billing.models import NET_SIGNS, PaymentMethod, Transaction, TransactionKind
 from baari.billing.periods import Bounds
-from baari.billing.queries import SELECT_TRANSACTIONS, build_period_filter, build_view
+from baari.billing.queries import SELECT_TRANSACTIONS, build_period_filter
 from baari.billing.schemas import TransactionView
 from baari.core.clock import IST
-from baari.core.database import db
+from baari.core.database import convert_to_dicts, execute_core
 
 BATCH_ROW_COUNT = 500
 # Without it, Excel reads the file in the system's legacy code page.
@@ -48,27 +49,28 @@ METHOD_LABELS = {
     PaymentMethod.CARD: "Card",
 }
 
-Cell = str | Decimal | None
+Cell = str | None
 
 
 def escape_formula(text: str | None) -> str | None:
     return f"'{text}" if text and text.startswith(FORMULA_PREFIXES) else text
 
 
-def convert_hundredths(value: int) -> Decimal:
-    return Decimal(value).scaleb(-2)
+@lru_cache
+def format_hundredths(value: int) -> str:
+    return str(Decimal(value).scaleb(-2))
 
 
 def build_amount_cells(transaction: TransactionView) -> tuple[Cell, ...]:
     """Refunds are negative and payouts have their own column, so the Total column sums to net."""
     if transaction.kind is TransactionKind.PAYOUT:
-        return (None, None, None, None, convert_hundredths(transaction.total_paise))
+        return (None, None, None, None, format_hundredths(transaction.total_paise))
     sign = NET_SIGNS[transaction.kind]
     return (
-        convert_hundredths(sign * transaction.base_paise),
-        convert_hundredths(transaction.gst_rate_basis_points),
-        convert_hundredths(sign * transaction.gst_paise),
-        convert_hundredths(sign * transaction.total_paise),
+        format_hundredths(sign * transaction.base_paise),
+        format_hundredths(transaction.gst_rate_basis_points),
+        format_hundredths(sign * transaction.gst_paise),
+        format_hundredths(sign * transaction.total_paise),
         None,
     )
 
@@ -76,8 +78,8 @@ def build_amount_cells(transaction: TransactionView) -> tuple[Cell, ...]:
 def build_cells(transaction: TransactionView) -> tuple[Cell, ...]:
     occurred_at = transaction.occurred_at.astimezone(IST)
     return (
-        f"{occurred_at:%Y-%m-%d}",
-        f"{occurred_at:%H:%M}",
+        occurred_at.date().isoformat(),
+        occurred_at.time().isoformat("minutes"),
         KIND_LABELS[transaction.kind],
         transaction.receipt_number,
         escape_formula(transaction.patient_name),
@@ -98,11 +100,12 @@ def format_rows(rows: Iterable[Iterable[Cell]]) -> str:
 
 def generate_csv(clinic_id: UUID, bounds: Bounds) -> Iterator[str]:
     """Yield the file in chunks, oldest row first, reading from a server-side cursor."""
-    result = db.session.execute(
+    result = execute_core(
         SELECT_TRANSACTIONS.where(build_period_filter(clinic_id, bounds))
         .order_by(Transaction.occurred_at, Transaction.receipt_number, Transaction.id)
         .execution_options(yield_per=BATCH_ROW_COUNT)
     )
     yield BYTE_ORDER_MARK + format_rows([HEADER])
     for rows in result.partitions():
-        yield format_rows(build_cells(build_view(row)) for row in rows)
+        transactions = map(TransactionView.model_validate, convert_to_dicts(result.keys(), rows))
+        yield format_rows(map(build_cells, transactions))

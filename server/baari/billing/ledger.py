@@ -61,6 +61,7 @@ def record_transaction(transaction: Transaction, appointment_id: UUID | None) ->
     if transaction.kind is TransactionKind.COUNTER:
         check_collectable(appointment)
     transaction.appointment_id = appointment.id
+    transaction.doctor_id = appointment.doctor_id
     transaction.clinic_id = appointment.clinic_id
     if transaction.kind in PAYMENT_KINDS:
         transaction.receipt_number = allocate_receipt_number(

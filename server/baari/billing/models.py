@@ -2,7 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, case
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    UniqueConstraint,
+    case,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from baari.core.database import Model
@@ -42,7 +50,7 @@ NET_SIGNS = {
 
 
 class Transaction(IdempotentRow, Model):
-    """A ledger row. A trigger refuses UPDATE, DELETE and TRUNCATE."""
+    """A ledger row. Triggers refuse DELETE, TRUNCATE and any UPDATE but that of `doctor_id`."""
 
     __tablename__ = "transaction"
     __table_args__ = (
@@ -55,11 +63,33 @@ class Transaction(IdempotentRow, Model):
         ),
         UniqueConstraint("clinic_id", "receipt_number"),
         UniqueConstraint("provider_ref", "kind"),
-        Index(None, "clinic_id", "occurred_at", "id"),
+        ForeignKeyConstraint(
+            ["appointment_id", "doctor_id"],
+            ["appointment.id", "appointment.doctor_id"],
+            onupdate="CASCADE",
+            match="FULL",
+        ),
+        # Period totals read only this index.
+        Index(
+            None,
+            "clinic_id",
+            "occurred_at",
+            "id",
+            postgresql_include=[
+                "kind",
+                "method",
+                "doctor_id",
+                "staff_id",
+                "total_paise",
+                "gst_paise",
+            ],
+        ),
     )
 
     clinic_id: Mapped[UUID] = mapped_column(ForeignKey("clinic.id"))
-    appointment_id: Mapped[UUID | None] = mapped_column(ForeignKey("appointment.id"), index=True)
+    appointment_id: Mapped[UUID | None] = mapped_column(index=True)
+    # The appointment's current doctor: the foreign key's cascade follows a reschedule.
+    doctor_id: Mapped[UUID | None]
     kind: Mapped[TransactionKind]
     method: Mapped[PaymentMethod]
     base_paise: Mapped[int] = mapped_column(BigInteger)

@@ -1,9 +1,8 @@
 """Ledger reads."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from baari.appointments.models import Appointment
@@ -11,7 +10,7 @@ from baari.auth.models import StaffMember
 from baari.billing.models import PAYMENT_KINDS, Transaction
 from baari.billing.periods import Bounds
 from baari.billing.schemas import LedgerQuery, TransactionPage, TransactionView
-from baari.core.database import db
+from baari.core.database import fetch_dicts
 from baari.core.pagination import fetch_page
 from baari.doctors.models import Doctor
 from baari.doctors.service import get_doctor
@@ -44,15 +43,12 @@ SELECT_TRANSACTIONS = (
     .select_from(Transaction)
     .outerjoin(Appointment, Appointment.id == Transaction.appointment_id)
     .outerjoin(Patient, Patient.id == Appointment.patient_id)
-    .outerjoin(Doctor, Doctor.id == Appointment.doctor_id)
+    .outerjoin(Doctor, Doctor.id == Transaction.doctor_id)
     .outerjoin(StaffMember, StaffMember.id == Transaction.staff_id)
     .outerjoin(ReversedPayment, ReversedPayment.id == Transaction.payment_id)
     .outerjoin(Refund, Refund.payment_id == Transaction.id)
 )
-
-
-def build_view(row: Row[*tuple[Any, ...]]) -> TransactionView:
-    return TransactionView.model_validate(row._asdict())
+SELECT_TRANSACTION = SELECT_TRANSACTIONS.where(Transaction.id == bindparam("transaction_id"))
 
 
 def build_period_filter(clinic_id: UUID, bounds: Bounds) -> ColumnElement[bool]:
@@ -66,15 +62,15 @@ def build_period_filter(clinic_id: UUID, bounds: Bounds) -> ColumnElement[bool]:
 
 def get_transaction(transaction_id: UUID) -> TransactionView:
     """The caller must already have authorised `transaction_id`."""
-    statement = SELECT_TRANSACTIONS.where(Transaction.id == transaction_id)
-    return build_view(db.session.execute(statement).one())
+    (row,) = fetch_dicts(SELECT_TRANSACTION, {"transaction_id": transaction_id})
+    return TransactionView.model_validate(row)
 
 
 def list_payments(appointment_id: UUID) -> list[TransactionView]:
     statement = SELECT_TRANSACTIONS.where(
         Transaction.appointment_id == appointment_id, Transaction.kind.in_(PAYMENT_KINDS)
     ).order_by(Transaction.occurred_at.desc(), Transaction.receipt_number.desc())
-    return [build_view(row) for row in db.session.execute(statement)]
+    return [TransactionView.model_validate(row) for row in fetch_dicts(statement)]
 
 
 def list_transactions(clinic_id: UUID, query: LedgerQuery) -> TransactionPage:
@@ -84,6 +80,8 @@ def list_transactions(clinic_id: UUID, query: LedgerQuery) -> TransactionPage:
     if query.method is not None:
         statement = statement.where(Transaction.method == query.method)
     if query.doctor_id is not None:
-        statement = statement.where(Doctor.id == get_doctor(clinic_id, query.doctor_id).id)
+        statement = statement.where(
+            Transaction.doctor_id == get_doctor(clinic_id, query.doctor_id).id
+        )
     rows, next_cursor = fetch_page(statement, Transaction.occurred_at, Transaction.id, query.cursor)
-    return TransactionPage(items=[build_view(row) for row in rows], next_cursor=next_cursor)
+    return TransactionPage(items=rows, next_cursor=next_cursor)

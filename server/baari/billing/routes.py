@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from flask import Response, stream_with_context
+from flask import Response, jsonify, stream_with_context
 
 from baari.appointments.schemas import AppointmentList, AppointmentQuery
 from baari.auth.guards import get_actor, require_permission
@@ -21,7 +21,7 @@ blueprint = APIBlueprint("billing", __name__)
 @require_permission(Permission.COLLECT_PAYMENTS)
 @blueprint.output(schemas.Bill)
 def get_bill(appointment_id: UUID) -> schemas.Bill:
-    return bills.get_bill(get_actor().clinic_id, appointment_id)
+    return bills.get_bill(get_actor(), appointment_id)
 
 
 @blueprint.post("/appointments/<uuid:appointment_id>/collections")
@@ -39,10 +39,8 @@ def collect_payment(
 @require_permission(Permission.COLLECT_PAYMENTS)
 @blueprint.input(AppointmentQuery, location="query", arg_name="query")
 @blueprint.output(AppointmentList)
-def list_collectable_appointments(query: AppointmentQuery) -> AppointmentList:
-    return AppointmentList(
-        items=bills.list_collectable_appointments(get_actor().clinic_id, query.date)
-    )
+def list_collectable_appointments(query: AppointmentQuery) -> Response:
+    return jsonify(items=bills.list_collectable_appointments(get_actor(), query.date))
 
 
 @blueprint.get("/collections/counter-summary")

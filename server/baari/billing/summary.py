@@ -2,24 +2,18 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Sequence
-from datetime import datetime, timedelta
-from typing import NamedTuple, TypeVar
+from datetime import timedelta
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, func, select
-
-from baari.appointments.models import Appointment
-from baari.auth.models import StaffMember
 from baari.billing.bills import count_outstanding
 from baari.billing.models import (
     NET_SIGNS,
     PAYMENT_KINDS,
     PaymentMethod,
-    Transaction,
     TransactionKind,
 )
 from baari.billing.periods import Bounds, Period, get_period_bounds
-from baari.billing.queries import build_period_filter
 from baari.billing.schemas import (
     CollectionSummary,
     CounterSummary,
@@ -29,62 +23,19 @@ from baari.billing.schemas import (
     PeriodQuery,
     PersonTotals,
 )
+from baari.billing.subtotals import Subtotal, fetch_subtotals
 from baari.core.clock import get_today
-from baari.core.database import db
-from baari.doctors.models import Doctor
 
 HOUR = timedelta(hours=1)
 DAY = timedelta(days=1)
 COUNTER_METHODS = (PaymentMethod.CASH, PaymentMethod.UPI, PaymentMethod.CARD)
+ALL_METHODS = (*COUNTER_METHODS, PaymentMethod.ONLINE)
 
 Key = TypeVar("Key")
 
 
-class Subtotal(NamedTuple):
-    interval_start: datetime
-    kind: TransactionKind
-    method: PaymentMethod
-    doctor_id: UUID
-    doctor_name: str
-    staff_id: UUID | None
-    staff_name: str | None
-    total_paise: int
-    gst_paise: int
-    row_count: int
-
-
-def fetch_subtotals(clinic_id: UUID, bounds: Bounds, interval: timedelta) -> list[Subtotal]:
-    """Payouts are left out: they have no appointment to join."""
-    start, _ = bounds
-    dimensions = (
-        func.date_bin(interval, Transaction.occurred_at, start).label("interval_start"),
-        Transaction.kind,
-        Transaction.method,
-        Doctor.id,
-        Doctor.name,
-        StaffMember.id,
-        StaffMember.name,
-    )
-    rows = db.session.execute(
-        select(
-            *dimensions,
-            func.sum(Transaction.total_paise).cast(BigInteger),
-            func.sum(Transaction.gst_paise).cast(BigInteger),
-            func.count(),
-        )
-        .select_from(Transaction)
-        .join(Appointment, Appointment.id == Transaction.appointment_id)
-        .join(Doctor, Doctor.id == Appointment.doctor_id)
-        .outerjoin(StaffMember, StaffMember.id == Transaction.staff_id)
-        # The second condition keeps the join from scanning other clinics' appointments.
-        .where(build_period_filter(clinic_id, bounds), Appointment.clinic_id == clinic_id)
-        .group_by(*dimensions)
-    )
-    return [Subtotal._make(row) for row in rows]
-
-
 def calculate_totals(subtotals: Sequence[Subtotal]) -> dict[str, int]:
-    """Return the fields of `Totals`."""
+    """Return the fields of `Totals`. `subtotals` must all be of one dimension."""
 
     def sum_kind(kind: TransactionKind) -> int:
         return sum(row.total_paise for row in subtotals if row.kind is kind)
@@ -97,6 +48,10 @@ def calculate_totals(subtotals: Sequence[Subtotal]) -> dict[str, int]:
         "net_paise": sum(NET_SIGNS[row.kind] * row.total_paise for row in subtotals),
         "payment_count": sum(row.row_count for row in subtotals if row.kind in PAYMENT_KINDS),
     }
+
+
+def calculate_grand_totals(subtotals: Sequence[Subtotal]) -> dict[str, int]:
+    return calculate_totals([row for row in subtotals if row.method is not None])
 
 
 def group_subtotals(
@@ -125,31 +80,29 @@ def calculate_totals_by_method(
 
 
 def calculate_totals_by_person(
-    subtotals: Sequence[Subtotal], get_person: Callable[[Subtotal], tuple[UUID | None, str | None]]
+    subtotals: Sequence[Subtotal], get_person_id: Callable[[Subtotal], UUID | None]
 ) -> list[PersonTotals]:
     totals = [
-        PersonTotals(id=person_id, name=name, **calculate_totals(rows))
-        for (person_id, name), rows in group_subtotals(subtotals, get_person).items()
+        PersonTotals(id=person_id, name=rows[0].person_name, **calculate_totals(rows))
+        for person_id, rows in group_subtotals(subtotals, get_person_id).items()
         if person_id is not None
     ]
     return sorted(totals, key=lambda person: (-person.net_paise, person.name))
 
 
 def calculate_totals_by_collector(subtotals: Sequence[Subtotal]) -> list[PersonTotals]:
-    return calculate_totals_by_person(subtotals, lambda row: (row.staff_id, row.staff_name))
+    return calculate_totals_by_person(subtotals, lambda row: row.staff_id)
 
 
 def summarize_period(clinic_id: UUID, query: PeriodQuery) -> CollectionSummary:
     bounds = query.bounds
     interval = HOUR if query.period is Period.DAY else DAY
-    subtotals = fetch_subtotals(clinic_id, bounds, interval)
+    subtotals = fetch_subtotals(clinic_id, bounds, interval, ALL_METHODS)
     return CollectionSummary(
-        **calculate_totals(subtotals),
+        **calculate_grand_totals(subtotals),
         by_interval=calculate_totals_by_interval(subtotals, bounds, interval),
-        by_method=calculate_totals_by_method(subtotals, (*COUNTER_METHODS, PaymentMethod.ONLINE)),
-        by_doctor=calculate_totals_by_person(
-            subtotals, lambda row: (row.doctor_id, row.doctor_name)
-        ),
+        by_method=calculate_totals_by_method(subtotals, ALL_METHODS),
+        by_doctor=calculate_totals_by_person(subtotals, lambda row: row.doctor_id),
         by_collector=calculate_totals_by_collector(subtotals),
         done_unpaid_count=count_outstanding(clinic_id, OutstandingKind.DONE_UNPAID, bounds),
         refund_due_count=count_outstanding(clinic_id, OutstandingKind.REFUND_DUE, bounds),
@@ -159,11 +112,9 @@ def summarize_period(clinic_id: UUID, query: PeriodQuery) -> CollectionSummary:
 def summarize_counter_today(clinic_id: UUID) -> CounterSummary:
     today = get_today()
     bounds = get_period_bounds(Period.DAY, today)
-    subtotals = [
-        row for row in fetch_subtotals(clinic_id, bounds, DAY) if row.method in COUNTER_METHODS
-    ]
+    subtotals = fetch_subtotals(clinic_id, bounds, DAY, COUNTER_METHODS)
     return CounterSummary(
-        **calculate_totals(subtotals),
+        **calculate_grand_totals(subtotals),
         date=today,
         by_method=calculate_totals_by_method(subtotals, COUNTER_METHODS),
         by_collector=calculate_totals_by_collector(subtotals),

@@ -1,16 +1,15 @@
 """Keyset pagination, newest first, over a timestamp column and an id column."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from baari.core.database import db
+from baari.core.database import fetch_dicts
 from baari.core.errors import ValidationFailedError
 from baari.core.schemas import Schema
 
@@ -34,14 +33,14 @@ def fetch_page(
     time_column: InstrumentedAttribute[datetime],
     id_column: InstrumentedAttribute[UUID],
     cursor: str | None,
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+) -> tuple[list[dict[str, Any]], str | None]:
     """Return one page and the next page's cursor. `statement` must select both columns."""
     if cursor is not None:
         statement = statement.where(tuple_(time_column, id_column) < decode_cursor(cursor))
     statement = statement.order_by(time_column.desc(), id_column.desc()).limit(PAGE_SIZE + 1)
-    rows = db.session.execute(statement).all()
+    rows = fetch_dicts(statement)
     if len(rows) <= PAGE_SIZE:
         return rows, None
     last_row = rows[PAGE_SIZE - 1]
-    position = (getattr(last_row, time_column.key), getattr(last_row, id_column.key))
+    position = (last_row[time_column.key], last_row[id_column.key])
     return rows[:PAGE_SIZE], urlsafe_b64encode(cursor_adapter.dump_json(position)).decode()

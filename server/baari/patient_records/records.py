@@ -3,16 +3,17 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
-from baari.appointments import queries as appointment_queries
 from baari.appointments.models import Appointment
 from baari.appointments.patient_scope import get_visible_patient
+from baari.appointments.queries import IS_APPOINTMENT_VISIBLE, SELECT_VIEWS
 from baari.audit.models import AuditAction
 from baari.audit.service import write_audit_entry
 from baari.auth.sessions import Actor
 from baari.billing.models import NET_PAISE, Transaction
-from baari.core.database import db
+from baari.core.database import fetch_dicts
+from baari.doctors.scope import bind_actor
 from baari.patient_records.schemas import PatientRecord, Visit
 from baari.patients.models import Patient
 from baari.patients.schemas import PatientIdentity
@@ -20,6 +21,15 @@ from baari.patients.service import set_identity
 from baari.recalls.queries import list_open_recalls
 from baari.reports.models import Report
 from baari.reports.queries import list_patient_reports
+
+PAID_PAISE = (
+    select(func.coalesce(func.sum(NET_PAISE), 0))
+    .where(Transaction.appointment_id == Appointment.id)
+    .scalar_subquery()
+)
+SELECT_VISITS = SELECT_VIEWS.where(Appointment.patient_id == bindparam("patient_id")).add_columns(
+    PAID_PAISE.label("paid_paise"), IS_APPOINTMENT_VISIBLE.is_not(True).label("is_read_only")
+)
 
 
 def access_patient(actor: Actor, patient_id: UUID, action: AuditAction) -> Patient:
@@ -29,18 +39,7 @@ def access_patient(actor: Actor, patient_id: UUID, action: AuditAction) -> Patie
 
 
 def list_visits(actor: Actor, patient_id: UUID) -> list[Visit]:
-    is_of_patient = Appointment.patient_id == patient_id
-    paid_paise = (
-        select(func.coalesce(func.sum(NET_PAISE), 0))
-        .where(Transaction.appointment_id == Appointment.id)
-        .scalar_subquery()
-    )
-    is_read_only = appointment_queries.build_visibility_filter(actor).is_not(True)
-    rows = db.session.execute(
-        appointment_queries.SELECT_VIEWS.where(is_of_patient).add_columns(
-            paid_paise.label("paid_paise"), is_read_only.label("is_read_only")
-        )
-    ).all()
+    rows = fetch_dicts(SELECT_VISITS, bind_actor(actor, patient_id=patient_id))
 
     reports_by_appointment_id: defaultdict[UUID, list[Report]] = defaultdict(list)
     for report in list_patient_reports(patient_id):
@@ -48,10 +47,10 @@ def list_visits(actor: Actor, patient_id: UUID) -> list[Visit]:
 
     return [
         Visit(
-            appointment=row._asdict(),
-            paid_paise=row.paid_paise,
-            is_read_only=row.is_read_only,
-            reports=reports_by_appointment_id[row.id],
+            appointment=row,
+            paid_paise=row["paid_paise"],
+            is_read_only=row["is_read_only"],
+            reports=reports_by_appointment_id[row["id"]],
         )
         for row in reversed(rows)
     ]

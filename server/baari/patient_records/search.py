@@ -1,35 +1,38 @@
-from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import aliased
 
 from baari.appointments.models import Appointment
-from baari.appointments.patient_scope import build_patient_filter
-from baari.appointments.queries import build_visibility_filter
+from baari.appointments.patient_scope import IS_PATIENT_VISIBLE
+from baari.appointments.queries import IS_APPOINTMENT_VISIBLE
 from baari.auth.sessions import Actor
 from baari.core.clock import get_today
-from baari.core.database import db
+from baari.core.database import fetch_dicts
+from baari.doctors.scope import bind_actor
 from baari.patient_records.schemas import RecentPatient
 from baari.patients.models import Patient
+from baari.patients.schemas import PatientSummary
 from baari.patients.service import calculate_phone_hash
 
 RECENT_PERIOD = timedelta(days=30)
 RECENT_PATIENT_COUNT = 20
 
+SELECT_SUMMARIES = select(Patient.id, Patient.name.label("name"), Patient.birth_year, Patient.sex)
+SELECT_BY_PHONE = SELECT_SUMMARIES.where(
+    Patient.phone_hash == bindparam("phone_hash"), IS_PATIENT_VISIBLE
+).order_by(Patient.created_at, Patient.id)
 
-def search_patients(actor: Actor, e164_phone: str) -> Sequence[Patient]:
+
+def search_patients(actor: Actor, e164_phone: str) -> list[PatientSummary]:
     phone_hash = calculate_phone_hash(actor.clinic_id, e164_phone)
-    return db.session.scalars(
-        select(Patient)
-        .where(Patient.phone_hash == phone_hash, build_patient_filter(actor))
-        .order_by(Patient.created_at, Patient.id)
-    ).all()
+    rows = fetch_dicts(SELECT_BY_PHONE, bind_actor(actor, phone_hash=phone_hash))
+    return [PatientSummary.model_validate(row) for row in rows]
 
 
 def list_recent_patients(actor: Actor) -> list[RecentPatient]:
     """Return the patients who checked in last, within RECENT_PERIOD."""
-    is_visible_check_in = build_visibility_filter(actor) & Appointment.checked_in_at.is_not(None)
+    is_visible_check_in = IS_APPOINTMENT_VISIBLE & Appointment.checked_in_at.is_not(None)
     visit = aliased(Appointment)
     last_visit_id = (
         select(Appointment.id)
@@ -38,14 +41,8 @@ def list_recent_patients(actor: Actor) -> list[RecentPatient]:
         .limit(1)
     )
     # Reads the days newest first and stops at the limit, instead of grouping the whole period.
-    rows = db.session.execute(
-        select(
-            Patient.id,
-            Patient.name,
-            Patient.birth_year,
-            Patient.sex,
-            visit.service_date.label("last_visit_date"),
-        )
+    rows = fetch_dicts(
+        SELECT_SUMMARIES.add_columns(visit.service_date.label("last_visit_date"))
         .join(visit, visit.patient_id == Patient.id)
         .where(
             visit.clinic_id == actor.clinic_id,
@@ -54,6 +51,7 @@ def list_recent_patients(actor: Actor) -> list[RecentPatient]:
             visit.id == last_visit_id.scalar_subquery(),
         )
         .order_by(visit.service_date.desc(), visit.checked_in_at.desc(), Patient.id)
-        .limit(RECENT_PATIENT_COUNT)
+        .limit(RECENT_PATIENT_COUNT),
+        bind_actor(actor),
     )
     return [RecentPatient.model_validate(row) for row in rows]

@@ -7,7 +7,7 @@ from sqlalchemy import Select, select
 from baari.clinics.models import Clinic, ClinicPhoto, ClinicStatus
 from baari.clinics.photos import get_photo, list_photos
 from baari.core.clock import get_now
-from baari.core.database import db, fetch_one
+from baari.core.database import fetch_dicts, fetch_one
 from baari.core.pagination import fetch_page
 from baari.doctors.models import Department, Doctor
 from baari.doctors.service import get_doctor
@@ -36,7 +36,7 @@ def list_clinics(cursor: str | None) -> PlatformClinicPage:
 
 
 def list_active_doctors(clinic_id: UUID) -> list[PlatformDoctor]:
-    rows = db.session.execute(
+    rows = fetch_dicts(
         select(
             Doctor.id,
             Doctor.name,

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from baari.core.database import CreationTime, Model
+from baari.core.database import CreationTime, Model, build_literal
 from baari.core.encryption import EncryptedText
 from baari.core.idempotency import IdempotentRow
 
@@ -31,7 +31,7 @@ class Recall(IdempotentRow, Model):
     created_at: Mapped[CreationTime]
 
 
-IS_OPEN = Recall.status.in_([RecallStatus.DUE, RecallStatus.CALLED])
+IS_OPEN = Recall.status.in_([build_literal(RecallStatus.DUE), build_literal(RecallStatus.CALLED)])
 
 
 class RecallDigest(Model):

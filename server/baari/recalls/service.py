@@ -9,11 +9,11 @@ from baari.core.database import db, fetch_one, lock_one
 from baari.core.errors import ValidationFailedError
 from baari.core.idempotency import calculate_request_hash, is_repeated_request
 from baari.doctors.models import Doctor
-from baari.doctors.scope import build_doctor_filter
+from baari.doctors.scope import bind_actor, build_doctor_filter
 from baari.patients.models import Patient
 from baari.recalls.errors import RecallChangedError
 from baari.recalls.models import Recall
-from baari.recalls.queries import build_recall_filter
+from baari.recalls.queries import IS_RECALL_VISIBLE
 from baari.recalls.schemas import RecallRequest, RecallStatusRequest
 
 
@@ -24,8 +24,9 @@ def create_recall(actor: Actor, request: RecallRequest) -> None:
         select(Doctor.id).where(
             Doctor.id == request.doctor_id,
             Doctor.clinic_id == actor.clinic_id,
-            build_doctor_filter(actor, Doctor.id),
-        )
+            build_doctor_filter(Doctor.id),
+        ),
+        bind_actor(actor),
     )
     request_hash = calculate_request_hash(request, actor.clinic_id)
     if is_repeated_request(Recall, request.id, request_hash):
@@ -47,9 +48,9 @@ def create_recall(actor: Actor, request: RecallRequest) -> None:
 
 def set_recall_status(actor: Actor, recall_id: UUID, request: RecallStatusRequest) -> None:
     is_visible = (
-        select(Patient.id).where(Patient.id == Recall.patient_id, build_recall_filter(actor))
+        select(Patient.id).where(Patient.id == Recall.patient_id, IS_RECALL_VISIBLE)
     ).exists()
-    recall = lock_one(select(Recall).where(Recall.id == recall_id, is_visible))
+    recall = lock_one(select(Recall).where(Recall.id == recall_id, is_visible), bind_actor(actor))
     if recall.status not in (request.expected_status, request.status):
         raise RecallChangedError(f"status must be {request.expected_status}, got {recall.status}")
     recall.status = request.status

@@ -3,11 +3,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from baari.appointments.queries import select_visible_appointment
+from baari.appointments.queries import get_visible_appointment
 from baari.audit.models import AuditAction
 from baari.audit.service import write_audit_entry
 from baari.auth.sessions import Actor
-from baari.core.database import db, fetch_one, lock_one
+from baari.core.database import db, lock_one
 from baari.core.idempotency import calculate_request_hash, is_repeated_request
 from baari.core.images import read_uploaded_image
 from baari.core.media import get_media_storage
@@ -17,7 +17,7 @@ from baari.reports.schemas import ReportUpload
 
 def get_patient_id(actor: Actor, appointment_id: UUID) -> UUID:
     """Raises NotFoundError unless `actor` may work on `appointment_id`."""
-    return fetch_one(select_visible_appointment(actor, appointment_id)).patient_id
+    return get_visible_appointment(actor, appointment_id).patient_id
 
 
 def create_report(actor: Actor, appointment_id: UUID, upload: ReportUpload) -> Report:

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import bindparam, func, select
 
 from baari.core.clock import get_day_bounds, get_now, to_ist_date
 from baari.core.database import db, fetch_one, lock_one
@@ -15,6 +15,11 @@ from baari.slots.models import Slot, SlotState
 # The expression that the exclusion constraint indexes.
 SLOT_RANGE = func.tstzrange(Slot.starts_at, Slot.ends_at)
 
+SELECT_SLOT = select(Slot).where(
+    Slot.id == bindparam("slot_id"),
+    Slot.doctor_id.in_(select(Doctor.id).where(Doctor.clinic_id == bindparam("clinic_id"))),
+)
+
 
 def list_slots(clinic_id: UUID, doctor_id: UUID, service_date: date) -> Sequence[Slot]:
     doctor = get_doctor(clinic_id, doctor_id)
@@ -26,17 +31,12 @@ def list_slots(clinic_id: UUID, doctor_id: UUID, service_date: date) -> Sequence
     ).all()
 
 
-def select_slot(clinic_id: UUID, slot_id: UUID) -> Select[Slot]:
-    clinic_doctor_ids = select(Doctor.id).where(Doctor.clinic_id == clinic_id)
-    return select(Slot).where(Slot.id == slot_id, Slot.doctor_id.in_(clinic_doctor_ids))
-
-
 def get_slot(clinic_id: UUID, slot_id: UUID) -> Slot:
-    return fetch_one(select_slot(clinic_id, slot_id))
+    return fetch_one(SELECT_SLOT, {"slot_id": slot_id, "clinic_id": clinic_id})
 
 
 def set_slot_state(clinic_id: UUID, slot_id: UUID, state: SlotState) -> Slot:
-    slot = lock_one(select_slot(clinic_id, slot_id))
+    slot = lock_one(SELECT_SLOT, {"slot_id": slot_id, "clinic_id": clinic_id})
     if slot.state is SlotState.BOOKED:
         raise SlotBookedError(f"slot {slot_id} is booked")
     slot.state = state

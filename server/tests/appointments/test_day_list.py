@@ -78,3 +78,13 @@ def test_equal_queue_times_are_ordered_by_token(desk_client, doctor):
     create_appointment(doctor, parse_ist("09:00"), status="checked_in")
 
     assert list_field(desk_client, "queuePosition") == [2, 1]
+
+
+@pytest.mark.parametrize("status", ["booked", "checked_in", "done"])
+def test_item_equals_the_appointment_read_alone(desk_client, doctor, clock, status):
+    clock.shift(0.25)  # So that the times have a fraction of a second.
+    appointment = create_appointment(doctor, status=status)
+
+    items = desk_client.get(f"/appointments?date={TODAY}").json["items"]
+
+    assert items == [desk_client.get(f"/appointments/{appointment.id}").json]

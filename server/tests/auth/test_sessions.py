@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.clients import create_client, create_member_client
-from tests.support.environment import execute_sql
+from tests.support.clients import create_access_token, create_client, create_member_client
+from tests.support.environment import create_app_with, execute_sql, get_app
 from tests.support.factories import create_member
 
 
@@ -60,3 +60,12 @@ def test_new_session_deletes_the_members_expired_sessions(clinic, clock):
 
     rows = execute_sql("SELECT scope FROM staff_session WHERE staff_id = %s", [member.id])
     assert rows == [("full",)]
+
+
+def test_token_that_was_used_before_is_refused_under_another_secret(clinic):
+    headers = {"Authorization": f"Bearer {create_access_token(create_member(clinic))}"}
+    get_app().test_client().get("/me", headers=headers)
+
+    response = create_app_with(jwt_secret="k" * 32).test_client().get("/me", headers=headers)
+
+    assert response.status_code == 401

@@ -1,6 +1,7 @@
 import psycopg
 import pytest
 
+from baari.billing.models import Transaction
 from baari.core.pagination import PAGE_SIZE
 from tests.billing.actions import list_ledger
 from tests.billing.factories import create_payment, create_payout, create_refund
@@ -69,6 +70,29 @@ def test_pages_list_each_row_of_one_instant_once(admin_client, clinic):
 def test_database_refuses_to_modify_the_ledger(statement):
     with pytest.raises(psycopg.errors.InsufficientPrivilege):
         execute_sql(statement)
+
+
+@pytest.mark.parametrize(
+    "column", sorted(set(Transaction.__table__.columns.keys()) - {"appointment_id", "doctor_id"})
+)
+def test_database_refuses_to_update_each_column(column):
+    with pytest.raises(psycopg.errors.InsufficientPrivilege):
+        execute_sql(f"UPDATE transaction SET {column} = {column}")
+
+
+def test_database_refuses_to_move_a_payment_to_another_appointment(doctor, appointment):
+    ids = [create_appointment(doctor).id, create_payment(appointment).id]
+
+    with pytest.raises(psycopg.errors.InsufficientPrivilege):
+        execute_sql("UPDATE transaction SET appointment_id = %s WHERE id = %s", ids)
+
+
+@pytest.mark.parametrize("doctor_id", ["NULL", "gen_random_uuid()"])
+def test_database_refuses_a_doctor_that_is_not_the_appointments(appointment, doctor_id):
+    payment_id = create_payment(appointment).id
+
+    with pytest.raises(psycopg.errors.ForeignKeyViolation):
+        execute_sql(f"UPDATE transaction SET doctor_id = {doctor_id} WHERE id = %s", [payment_id])
 
 
 def test_database_refuses_a_total_that_is_not_base_plus_gst(clinic):

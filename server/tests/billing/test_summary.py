@@ -2,6 +2,7 @@ from datetime import datetime
 
 import pytest
 
+from tests.appointments.actions import post_action
 from tests.billing.actions import collect_payment, get_summary, refund_payment
 from tests.billing.factories import create_payment, create_payout, create_refund
 from tests.support.clients import create_role_client
@@ -10,6 +11,7 @@ from tests.support.factories import (
     create_clinic,
     create_doctor,
     create_member,
+    create_slot,
     parse_ist,
 )
 
@@ -132,6 +134,15 @@ def test_breakdown_by_doctor(admin_client, clinic, appointment):
     rows = get_summary(admin_client)["byDoctor"]
 
     assert map_net_paise(rows, "name") == {"Dr Anjali Rao": 59000, "Dr Menon": 11800}
+
+
+def test_payment_counts_for_the_doctor_after_a_reschedule(admin_client, clinic, appointment):
+    create_payment(appointment)
+    slot = create_slot(create_doctor(clinic, name="Dr Menon"))
+
+    post_action(admin_client, appointment, "reschedule", slotId=slot.id)
+
+    assert map_net_paise(get_summary(admin_client)["byDoctor"], "name") == {"Dr Menon": 59000}
 
 
 def test_breakdown_by_collector_omits_online_payments(admin_client, clinic, doctor):
