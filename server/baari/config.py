@@ -2,10 +2,11 @@
 
 from typing import Annotated, Self, cast
 
-from flask import current_app
+from flask import Flask, current_app
 from limits import parse_many
 from pydantic import AfterValidator, Base64Bytes, Field, FilePath, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from werkzeug.local import LocalProxy
 
 
 def check_rate_limit(rate_limit: str) -> str:
@@ -66,4 +67,6 @@ class Settings(BaseSettings):
 
 
 def get_settings() -> Settings:
-    return cast(Settings, current_app.extensions["settings"])
+    # Runs for each decrypted value, and the proxy's own attribute lookup costs more than AES.
+    app = cast("LocalProxy[Flask]", current_app)._get_current_object()
+    return cast(Settings, app.extensions["settings"])

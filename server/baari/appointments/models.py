@@ -2,7 +2,15 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import FetchedValue, ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint, text
+from sqlalchemy import (
+    ColumnElement,
+    FetchedValue,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from baari.core.database import CreationTime, Model, build_literal
@@ -102,10 +110,12 @@ class Appointment(IdempotentRow, Model):
 
 
 IS_UNPAID = Appointment.unrefunded_payment_count == build_literal(0)
-IS_REFUND_DUE = (Appointment.unrefunded_payment_count > build_literal(1)) | (
-    (Appointment.unrefunded_payment_count > build_literal(0))
-    & (Appointment.status == build_literal(AppointmentStatus.CANCELLED))
-)
+
+
+def build_refund_due_filter(appointment: type[Appointment]) -> ColumnElement[bool]:
+    payment_count = appointment.unrefunded_payment_count
+    is_cancelled = appointment.status == build_literal(AppointmentStatus.CANCELLED)
+    return (payment_count > build_literal(1)) | ((payment_count > build_literal(0)) & is_cancelled)
 
 
 class TokenCounter(Model):

@@ -6,67 +6,22 @@ from uuid import UUID
 
 from msgspec import Struct
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Select, bindparam, case, func, select, tuple_
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, Select, bindparam, select
 
-from baari.appointments.models import IS_REFUND_DUE, Appointment, AppointmentStatus
+from baari.appointments.models import Appointment
 from baari.appointments.schemas import AppointmentView
+from baari.appointments.views import select_views
 from baari.auth.sessions import Actor
-from baari.core.database import Parameters, build_literal, fetch_dicts, fetch_one
+from baari.core.database import Parameters, fetch_dicts, fetch_one
 from baari.core.errors import NotFoundError
 from baari.core.json_query import JsonListQuery
 from baari.doctors.models import Doctor
 from baari.doctors.scope import ACTOR_CLINIC_ID, bind_actor, build_doctor_filter
-from baari.patients.models import Patient
 
 view_list_adapter = TypeAdapter(list[AppointmentView])
 
-Waiting = aliased(Appointment)
-
-# 1 for the doctor's next patient; null unless the appointment is checked in.
-QUEUE_POSITION = case(
-    (
-        Appointment.status == AppointmentStatus.CHECKED_IN,
-        select(func.count())
-        .where(
-            Waiting.doctor_id == Appointment.doctor_id,
-            Waiting.service_date == Appointment.service_date,
-            Waiting.status == build_literal(AppointmentStatus.CHECKED_IN),
-            tuple_(Waiting.queued_at, Waiting.token)
-            <= tuple_(Appointment.queued_at, Appointment.token),
-        )
-        .scalar_subquery(),
-    )
-)
-
-SELECT_VIEWS = (
-    select(
-        Appointment.id,
-        Appointment.slot_id,
-        Appointment.patient_id,
-        Patient.name.label("patient_name"),
-        Appointment.doctor_id,
-        Doctor.name.label("doctor_name"),
-        Appointment.source,
-        Appointment.token,
-        Appointment.status,
-        Appointment.payment_state,
-        IS_REFUND_DUE.label("is_refund_due"),
-        Appointment.service_date,
-        Appointment.starts_at,
-        Appointment.checked_in_at,
-        Appointment.started_at,
-        Appointment.ended_at,
-        QUEUE_POSITION.label("queue_position"),
-        Appointment.starts_at.label("no_show_allowed_after"),
-        Appointment.undo_allowed_until,
-    )
-    .join(Patient, Patient.id == Appointment.patient_id)
-    # The second condition keeps the join from scanning other clinics' doctors.
-    .join(
-        Doctor, (Doctor.id == Appointment.doctor_id) & (Doctor.clinic_id == Appointment.clinic_id)
-    )
-    .order_by(Appointment.starts_at, Doctor.name, Appointment.token)
+SELECT_VIEWS = select_views(Appointment).order_by(
+    Appointment.starts_at, Doctor.name, Appointment.token
 )
 
 IS_APPOINTMENT_VISIBLE = (Appointment.clinic_id == ACTOR_CLINIC_ID) & build_doctor_filter(

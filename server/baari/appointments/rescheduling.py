@@ -6,11 +6,11 @@ from sqlalchemy import select, update
 
 from baari.appointments.booking import get_bookable_slot
 from baari.appointments.errors import AppointmentMovedError
+from baari.appointments.locks import check_status
 from baari.appointments.models import Appointment
 from baari.appointments.models import AppointmentStatus as Status
 from baari.appointments.queries import get_view
 from baari.appointments.schemas import CancelRequest, RescheduleRequest
-from baari.appointments.transitions import check_status
 from baari.core.clock import to_ist_date
 from baari.core.database import db, lock_one
 from baari.slots.models import Slot, SlotState

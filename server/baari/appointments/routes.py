@@ -34,8 +34,7 @@ def list_appointments(query: AppointmentQuery) -> Response:
 @blueprint.input(BookingRequest, arg_name="body")
 @blueprint.output(AppointmentView, status_code=201)
 def create_appointment(body: BookingRequest) -> AppointmentView:
-    booking.book_slot(get_actor().clinic_id, body, AppointmentSource.WALKIN)
-    return queries.get_view(body.id)
+    return booking.book_slot(get_actor().clinic_id, body, AppointmentSource.WALKIN)
 
 
 @blueprint.get("/<uuid:appointment_id>")
@@ -49,8 +48,7 @@ def get_appointment(appointment_id: UUID) -> AppointmentView:
 @require_permission(Permission.BOOK_APPOINTMENTS)
 @blueprint.output(AppointmentView)
 def check_in_patient(appointment_id: UUID) -> AppointmentView:
-    transitions.check_in_patient(get_actor(), appointment_id)
-    return queries.get_view(appointment_id)
+    return transitions.check_in_patient(get_actor(), appointment_id)
 
 
 @blueprint.post("/<uuid:appointment_id>/start")
@@ -58,24 +56,21 @@ def check_in_patient(appointment_id: UUID) -> AppointmentView:
 @blueprint.input(StartRequest, arg_name="body")
 @blueprint.output(AppointmentView)
 def start_consultation(appointment_id: UUID, body: StartRequest) -> AppointmentView:
-    transitions.start_consultation(get_actor(), appointment_id, body.end_appointment_id)
-    return queries.get_view(appointment_id)
+    return transitions.start_consultation(get_actor(), appointment_id, body.end_appointment_id)
 
 
 @blueprint.post("/<uuid:appointment_id>/end")
 @require_permission(Permission.RUN_CONSULTATIONS)
 @blueprint.output(AppointmentView)
 def end_consultation(appointment_id: UUID) -> AppointmentView:
-    transitions.end_consultation(get_actor(), appointment_id)
-    return queries.get_view(appointment_id)
+    return transitions.end_consultation(get_actor(), appointment_id)
 
 
 @blueprint.post("/<uuid:appointment_id>/no-show")
 @require_permission(Permission.RUN_CONSULTATIONS)
 @blueprint.output(AppointmentView)
 def mark_no_show(appointment_id: UUID) -> AppointmentView:
-    transitions.mark_no_show(get_actor(), appointment_id)
-    return queries.get_view(appointment_id)
+    return transitions.mark_no_show(get_actor(), appointment_id)
 
 
 @blueprint.post("/<uuid:appointment_id>/undo")

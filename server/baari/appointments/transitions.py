@@ -1,83 +1,84 @@
 """Status changes: booked, checked_in, in_consultation, done; no_show; and their undo."""
 
-from datetime import datetime, timedelta
+from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import DateTime, bindparam, update
 
 from baari.appointments import errors
+from baari.appointments.locks import (
+    build_status_error,
+    lock_appointment,
+    lock_appointment_doctor,
+    lock_current_consultation,
+)
 from baari.appointments.models import Appointment
 from baari.appointments.models import AppointmentStatus as Status
-from baari.appointments.queries import SELECT_VISIBLE_APPOINTMENT, get_view
+from baari.appointments.queries import (
+    HAS_APPOINTMENT_ID,
+    IS_APPOINTMENT_VISIBLE,
+    get_view,
+    get_visible_view,
+)
+from baari.appointments.schemas import AppointmentView
+from baari.appointments.views import select_written_view
 from baari.auth.sessions import Actor
-from baari.core.clock import get_now, get_today, to_ist_date
-from baari.core.database import add_row_lock, build_literal, db, fetch_one
-from baari.doctors.models import Doctor
+from baari.core.clock import get_now, get_today
+from baari.core.database import build_literal, fetch_dicts
 from baari.doctors.scope import bind_actor
 
 UNDO_WINDOW = timedelta(hours=24)
-
-LOCK_APPOINTMENT = add_row_lock(SELECT_VISIBLE_APPOINTMENT)
-LOCK_DOCTOR = add_row_lock(
-    select(Doctor.id).where(
-        Doctor.id
-        == SELECT_VISIBLE_APPOINTMENT.with_only_columns(Appointment.doctor_id).scalar_subquery()
-    )
-)
-LOCK_CONSULTATION = add_row_lock(
-    select(Appointment).where(
-        Appointment.doctor_id == bindparam("doctor_id"),
-        Appointment.status == build_literal(Status.IN_CONSULTATION),
-    )
-)
+NOW = bindparam("now", type_=DateTime(timezone=True))
 
 
-def check_status(appointment: Appointment, *allowed_statuses: Status) -> None:
-    if appointment.status not in allowed_statuses:
-        raise errors.InvalidTransitionError(
-            f"status must be {' or '.join(allowed_statuses)}, got {appointment.status}",
-            current_appointment=get_view(appointment.id),
+class Transition:
+    """A change of one appointment's status, in one statement.
+
+    A rule that is checked afterwards, on the returned view, undoes the change by raising.
+    """
+
+    def __init__(self, *allowed_statuses: Status, **new_values: object) -> None:
+        self.allowed_statuses = allowed_statuses
+        has_allowed_status = Appointment.status.in_(map(build_literal, allowed_statuses))
+        self.statement = select_written_view(
+            update(Appointment)
+            .where(HAS_APPOINTMENT_ID, IS_APPOINTMENT_VISIBLE, has_allowed_status)
+            .values(new_values)
         )
 
-
-def lock_appointment(actor: Actor, appointment_id: UUID, *allowed_statuses: Status) -> Appointment:
-    appointment = fetch_one(LOCK_APPOINTMENT, bind_actor(actor, appointment_id=appointment_id))
-    check_status(appointment, *allowed_statuses)
-    return appointment
-
-
-def lock_appointment_doctor(actor: Actor, appointment_id: UUID) -> None:
-    """Serialise the changes that can begin one of this doctor's consultations."""
-    fetch_one(LOCK_DOCTOR, bind_actor(actor, appointment_id=appointment_id))
+    def apply_change(self, actor: Actor, appointment_id: UUID) -> AppointmentView:
+        parameters = bind_actor(actor, appointment_id=appointment_id, now=get_now())
+        rows = fetch_dicts(self.statement, parameters)
+        if not rows:
+            raise build_status_error(get_visible_view(actor, appointment_id), self.allowed_statuses)
+        return AppointmentView.model_validate(rows[0])
 
 
-def lock_current_consultation(doctor_id: UUID) -> Appointment | None:
-    return db.session.scalar(LOCK_CONSULTATION, {"doctor_id": doctor_id})
+# A trigger sets a null `queued_at` to the later of the slot's start and the check-in.
+CHECK_IN = Transition(Status.BOOKED, status=Status.CHECKED_IN, checked_in_at=NOW, queued_at=None)
+START = Transition(Status.CHECKED_IN, status=Status.IN_CONSULTATION, started_at=NOW)
+END = Transition(
+    Status.IN_CONSULTATION, status=Status.DONE, ended_at=NOW, undo_allowed_until=NOW + UNDO_WINDOW
+)
+NO_SHOW = Transition(
+    Status.BOOKED, Status.CHECKED_IN, status=Status.NO_SHOW, undo_allowed_until=NOW + UNDO_WINDOW
+)
 
 
-def join_queue(appointment: Appointment, slot_start: datetime) -> None:
-    service_date = to_ist_date(slot_start)
+def check_is_today(service_date: date) -> None:
     if service_date != get_today():
         raise errors.NotTodayError(f"check-in requires today's slot, got {service_date}")
-    now = get_now()
-    appointment.status = Status.CHECKED_IN
-    appointment.checked_in_at = now
-    appointment.queued_at = max(slot_start, now)
 
 
-def finish_consultation(appointment: Appointment) -> None:
-    now = get_now()
-    appointment.status = Status.DONE
-    appointment.ended_at = now
-    appointment.undo_allowed_until = now + UNDO_WINDOW
+def check_in_patient(actor: Actor, appointment_id: UUID) -> AppointmentView:
+    view = CHECK_IN.apply_change(actor, appointment_id)
+    check_is_today(view.service_date)
+    return view
 
 
-def check_in_patient(actor: Actor, appointment_id: UUID) -> None:
-    appointment = lock_appointment(actor, appointment_id, Status.BOOKED)
-    join_queue(appointment, appointment.starts_at)
-
-
-def start_consultation(actor: Actor, appointment_id: UUID, end_appointment_id: UUID | None) -> None:
+def start_consultation(
+    actor: Actor, appointment_id: UUID, end_appointment_id: UUID | None
+) -> AppointmentView:
     """The doctor's current consultation is ended only if it is `end_appointment_id`."""
     lock_appointment_doctor(actor, appointment_id)
     appointment = lock_appointment(actor, appointment_id, Status.CHECKED_IN)
@@ -88,25 +89,21 @@ def start_consultation(actor: Actor, appointment_id: UUID, end_appointment_id: U
                 f"appointment {current.id} is in consultation",
                 current_appointment=get_view(current.id),
             )
-        finish_consultation(current)
-        db.session.flush()  # Frees uq_appointment_consultation before the next update.
-    appointment.status = Status.IN_CONSULTATION
-    appointment.started_at = get_now()
+        end_consultation(actor, current.id)
+    return START.apply_change(actor, appointment_id)
 
 
-def end_consultation(actor: Actor, appointment_id: UUID) -> None:
-    finish_consultation(lock_appointment(actor, appointment_id, Status.IN_CONSULTATION))
+def end_consultation(actor: Actor, appointment_id: UUID) -> AppointmentView:
+    return END.apply_change(actor, appointment_id)
 
 
-def mark_no_show(actor: Actor, appointment_id: UUID) -> None:
-    appointment = lock_appointment(actor, appointment_id, Status.BOOKED, Status.CHECKED_IN)
-    now = get_now()
-    if now <= appointment.starts_at:
+def mark_no_show(actor: Actor, appointment_id: UUID) -> AppointmentView:
+    view = NO_SHOW.apply_change(actor, appointment_id)
+    if get_now() <= view.no_show_allowed_after:
         raise errors.NoShowTooEarlyError(
-            f"no-show is allowed after {appointment.starts_at.isoformat()}"
+            f"no-show is allowed after {view.no_show_allowed_after.isoformat()}"
         )
-    appointment.status = Status.NO_SHOW
-    appointment.undo_allowed_until = now + UNDO_WINDOW
+    return view
 
 
 def undo_final_status(actor: Actor, appointment_id: UUID) -> None:

@@ -6,11 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Interval, func, select, type_coerce
 
+from baari.appointments.locks import check_status, lock_appointment, lock_appointment_doctor
 from baari.appointments.models import Appointment
 from baari.appointments.models import AppointmentStatus as Status
-from baari.appointments.queries import QUEUE_POSITION, get_visible_appointment
+from baari.appointments.queries import HAS_APPOINTMENT_ID, get_visible_appointment
 from baari.appointments.schemas import WaitEstimate
-from baari.appointments.transitions import check_status, lock_appointment, lock_appointment_doctor
+from baari.appointments.views import build_queue_position
 from baari.auth.sessions import Actor
 from baari.core.clock import get_now
 from baari.core.database import db, fetch_one
@@ -18,6 +19,8 @@ from baari.slots.service import get_slot
 
 MIN_SAMPLE_SIZE = 5
 MAX_SAMPLE_SIZE = 20
+
+SELECT_QUEUE_POSITION = select(build_queue_position(Appointment)).where(HAS_APPOINTMENT_ID)
 
 
 def build_same_queue_filter(appointment: Appointment, status: Status) -> ColumnElement[bool]:
@@ -42,7 +45,7 @@ def move_to_queue_end(actor: Actor, appointment_id: UUID) -> None:
 
 def count_patients_ahead(appointment: Appointment) -> int:
     """Count those who are earlier in the queue, and the one in consultation."""
-    queue_position: int = fetch_one(select(QUEUE_POSITION).where(Appointment.id == appointment.id))
+    queue_position = fetch_one(SELECT_QUEUE_POSITION, {"appointment_id": appointment.id})
     consultation_count = fetch_one(
         select(func.count()).where(build_same_queue_filter(appointment, Status.IN_CONSULTATION))
     )

@@ -6,7 +6,12 @@ from uuid import UUID
 from msgspec import Struct
 from sqlalchemy import ColumnElement, func, select
 
-from baari.appointments.models import IS_REFUND_DUE, IS_UNPAID, Appointment, AppointmentStatus
+from baari.appointments.models import (
+    IS_UNPAID,
+    Appointment,
+    AppointmentStatus,
+    build_refund_due_filter,
+)
 from baari.appointments.queries import SELECT_DAY, SELECT_VIEWS, get_visible_view
 from baari.auth.sessions import Actor
 from baari.billing.payout_settings import find_upi_id
@@ -50,7 +55,7 @@ def build_outstanding_filter(
     """Refunds due ignore `bounds`, so that money owed to a patient stays listed until repaid."""
     is_in_clinic = Appointment.clinic_id == clinic_id
     if kind is OutstandingKind.REFUND_DUE:
-        return is_in_clinic & IS_REFUND_DUE
+        return is_in_clinic & build_refund_due_filter(Appointment)
     start, end = bounds
     return (
         is_in_clinic

@@ -41,6 +41,7 @@ class HttpsRequiredError(ApiError):
 class NotFoundError(ApiError):
     status = HTTPStatus.NOT_FOUND
     code = "not_found"
+    constraint_names = ("fk_appointment_patient_id",)
 
 
 class IdConflictError(ApiError):

@@ -39,8 +39,8 @@ def create_booking(clinic_id: UUID, request: PlatformBookingRequest) -> Platform
     booking = BookingRequest(
         id=request.id, slot_id=request.slot_id, patient_id=request.patient_id, should_check_in=False
     )
-    book_slot(get_live_clinic(clinic_id).id, booking, AppointmentSource.APP)
-    return PlatformAppointment.model_validate(get_view(request.id))
+    view = book_slot(get_live_clinic(clinic_id).id, booking, AppointmentSource.APP)
+    return PlatformAppointment.model_validate(view)
 
 
 def cancel_booking(appointment_id: UUID) -> PlatformAppointment:

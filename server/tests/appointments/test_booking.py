@@ -139,3 +139,9 @@ def test_repeated_id_with_another_body_is_a_conflict(desk_client, doctor):
     response = book_slot(desk_client, create_slot(doctor), id=appointment_id)
 
     assert (response.status_code, response.json["code"]) == (409, "id_conflict")
+
+
+def test_walk_in_queues_behind_a_waiting_patient(desk_client, doctor):
+    book_slot(desk_client, create_slot(doctor))
+
+    assert book_slot(desk_client, create_slot(doctor)).json["queuePosition"] == 2

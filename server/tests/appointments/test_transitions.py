@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from tests.appointments.actions import post_action
@@ -147,3 +149,31 @@ def test_undo_lasts_24_hours(admin_client, clinic, doctor, clock, elapsed_second
     response = post_action(create_role_client(clinic, "admin"), appointment, "undo")
 
     assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize("action", ["check-in", "no-show"])
+def test_action_that_is_too_early_leaves_the_appointment_booked(desk_client, doctor, action):
+    appointment = create_appointment(doctor, parse_ist("10:00", "2027-01-12"))
+
+    post_action(desk_client, appointment, action)
+
+    assert reload_entity(appointment).status == "booked"
+
+
+@pytest.mark.parametrize(
+    ("status", "action"),
+    [("booked", "check-in"), ("checked_in", "start"), ("checked_in", "no-show")],
+)
+def test_response_equals_the_saved_appointment(desk_client, doctor, status, action):
+    create_appointment(doctor, parse_ist("09:00"), status="checked_in")
+    appointment = create_appointment(doctor, parse_ist("09:30"), status=status)
+
+    response = post_action(desk_client, appointment, action)
+
+    assert response.json == desk_client.get(f"/appointments/{appointment.id}").json
+
+
+def test_one_of_concurrent_check_ins_succeeds(desk_client, appointment):
+    responses = run_concurrently(partial(post_action, desk_client, appointment), ["check-in"] * 5)
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409, 409, 409]
