@@ -1,5 +1,7 @@
 """Set the address with --bind and the number of processes with WEB_CONCURRENCY."""
 
+import gc
+
 from gunicorn.config import Config
 from gunicorn.glogging import Logger
 
@@ -10,6 +12,11 @@ class JsonLogger(Logger):
     def setup(self, cfg: Config) -> None:
         super().setup(cfg)
         configure_logging()
+
+
+def pre_fork(_server: object, _worker: object) -> None:
+    """A worker's garbage collections then leave the master's pages shared."""
+    gc.freeze()
 
 
 wsgi_app = "baari.wsgi:app"
