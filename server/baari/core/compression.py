@@ -15,7 +15,7 @@ GZIP_WINDOW_BITS = 31
 def compress_chunks(chunks: Iterable[bytes]) -> Iterator[bytes]:
     compressor = isal_zlib.compressobj(level=1, wbits=GZIP_WINDOW_BITS)
     for chunk in chunks:
-        yield compressor.compress(chunk)
+        yield compressor.compress(chunk) + compressor.flush(isal_zlib.Z_SYNC_FLUSH)
     yield compressor.flush()
 
 

@@ -1,5 +1,6 @@
 import gzip
 import json
+import zlib
 
 import pytest
 
@@ -55,6 +56,13 @@ def test_streamed_export_is_compressed(admin_client):
     compressed = admin_client.get(EXPORT_PATH, headers=GZIP).data
 
     assert gzip.decompress(compressed) == admin_client.get(EXPORT_PATH).data
+
+
+def test_first_chunk_of_an_export_decompresses_alone(admin_client):
+    with admin_client.get(EXPORT_PATH, headers=GZIP) as response:
+        first_chunk = next(response.response)
+
+    assert zlib.decompressobj(wbits=31).decompress(first_chunk).endswith(b"Refund reason\r\n")
 
 
 def test_abandoned_export_releases_its_connection(admin_client):
