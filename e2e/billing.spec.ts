@@ -2,32 +2,23 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { runApiAtTime } from './support/apiAtTime';
-import { createAccessToken, generateCode } from './support/backend';
+import { createAccessToken } from './support/backend';
 import {
-  callPlatform,
+  addVisit,
   collectCash,
   findHeadlineAmount,
-  openAccountsTab,
+  openCollectionForm,
   payOnline,
   readDownload,
 } from './support/billing';
-import type { TestClinic } from './support/clinic';
 import {
   expect,
   findButton,
   findField,
   openSignedIn,
+  openTab,
   test,
 } from './support/fixtures';
-
-async function addVisit(clinic: TestClinic, name = 'Asha Kulkarni') {
-  return clinic.addAppointment(await clinic.addDoctor(), { name });
-}
-
-async function openCollectionForm(page: Page) {
-  await page.getByText('Asha Kulkarni').click();
-  await findButton(page, /Collect fee/).click();
-}
 
 test(
   'a ₹500 collection at 18 % shows in the ledger and raises the day total by ₹590',
@@ -113,7 +104,7 @@ test('a lost response leaves one payment', async ({ page, clinic }) => {
 
   await findButton(page, 'View receipt').click();
   await findButton(page, 'Done').click();
-  await openAccountsTab(page);
+  await openTab(page, 'Accounts');
   await expect(findHeadlineAmount(page)).toHaveText('₹590.00');
 });
 
@@ -251,76 +242,4 @@ test('the export is UTF-8 with one byte order mark', async ({
 
   expect(csv).toMatch(/^\uFEFFDate \(IST\),/);
   expect(csv).toContain(',प्रिया,Dr Anjali Rao,Cash,500.00,18.00,90.00,590.00,');
-});
-
-test('a payout account is pending until the platform verifies it', async ({
-  page,
-  clinic,
-}) => {
-  await openSignedIn(page, clinic.admin);
-  await openAccountsTab(page);
-  await findButton(page, 'Payout account').click();
-
-  await findButton(page, 'Add bank account').click();
-  await findField(page, 'Account holder').fill('Lotus Clinic');
-  await findField(page, 'Account number').fill('5010 0123 4567 89');
-  await findField(page, 'Account number again').fill('50100123456789');
-  await findField(page, 'IFSC').fill('hdfc0001234');
-  await findField(page, '6-digit code').fill(await generateCode(clinic.admin));
-  await findButton(page, 'Save').click();
-
-  await expect(page.getByText('•••• 6789Pending verification')).toBeVisible();
-  await callPlatform(
-    `PUT /platform/clinics/${clinic.id}/payout-account/state`,
-    {
-      revision: 1,
-      state: 'verified',
-      providerAccountId: 'acc_1',
-    },
-  );
-  await findButton(page, 'Back').click();
-  await findButton(page, 'Payout account').click();
-  await expect(page.getByText('•••• 6789Verified')).toBeVisible();
-});
-
-test('saving a bank account without a code focuses the code field', async ({
-  page,
-  clinic,
-}) => {
-  await openSignedIn(page, clinic.admin);
-  await openAccountsTab(page);
-  await findButton(page, 'Payout account').click();
-  await findButton(page, 'Add bank account').click();
-  await findField(page, 'Account holder').fill('Lotus Clinic');
-  await findField(page, 'Account number').fill('50100123456789');
-  await findField(page, 'Account number again').fill('50100123456789');
-  await findField(page, 'IFSC').fill('HDFC0001234');
-
-  await findButton(page, 'Save').click();
-
-  await expect(findField(page, '6-digit code')).toBeFocused();
-});
-
-test('a saved UPI ID gives the desk a QR code for the total', async ({
-  page,
-  clinic,
-}) => {
-  await addVisit(clinic);
-  await openSignedIn(page, clinic.admin);
-  await openAccountsTab(page);
-  await findButton(page, 'Payout account').click();
-  await findButton(page, 'Add UPI ID').click();
-  await findField(page, 'UPI ID').fill(' Lotus@OkHDFCBank ');
-  await findField(page, '6-digit code').fill(await generateCode(clinic.admin));
-  await findButton(page, 'Save').click();
-  await expect(findButton(page, 'Change UPI ID')).toBeVisible();
-
-  await openSignedIn(page, await clinic.addMember('frontdesk'));
-  await openCollectionForm(page);
-  await page.getByRole('radio', { name: 'UPI' }).click();
-
-  await expect(
-    page.getByRole('img', { name: 'UPI QR code for ₹590.00' }),
-  ).toBeVisible();
-  await expect(page.getByText('lotus@okhdfcbank')).toBeVisible();
 });

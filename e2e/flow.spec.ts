@@ -1,9 +1,14 @@
-import { expect, findButton, openSignedIn, test } from './support/fixtures';
+import {
+  expect,
+  findButton,
+  openSignedIn,
+  openTab,
+  test,
+} from './support/fixtures';
 import {
   dragCard,
   enterExitPin,
   EXIT_PIN,
-  openFlow,
   openWaitingRoom,
 } from './support/queue';
 
@@ -18,7 +23,7 @@ test(
     await openWaitingRoom(boardPage);
     await expect(boardPage.getByLabel('Next, token 1, A. K.')).toBeVisible();
     await openSignedIn(page, clinic.admin);
-    await openFlow(page);
+    await openTab(page, 'Flow');
 
     await findButton(page, /^Asha Kulkarni, Waiting/).click();
     await findButton(page, 'Start').click();
@@ -38,7 +43,7 @@ test.describe('swipe', () => {
       shouldCheckIn: true,
     });
     await openSignedIn(page, clinic.admin);
-    await openFlow(page);
+    await openTab(page, 'Flow');
   });
 
   test('moves a card through each column', async ({ page }) => {

@@ -10,6 +10,7 @@ import {
   findButton,
   findField,
   openSignedIn,
+  openTab,
   test,
 } from './support/fixtures';
 import {
@@ -19,7 +20,7 @@ import {
   MEGABYTE,
   throttleUploads,
 } from './support/images';
-import { openAuditLog, openRecord, openTab } from './support/records';
+import { openAuditLog, openRecord } from './support/records';
 
 /** Opens, as her doctor, the record of a patient who is checked in. */
 async function openRecordAsDoctor(page: Page, clinic: TestClinic) {

@@ -5,7 +5,6 @@ import {
   callPlatform,
   collectCash,
   findHeadlineAmount,
-  openAccountsTab,
   payOnline,
   readDownload,
 } from '../support/billing';
@@ -14,18 +13,18 @@ import {
   findButton,
   findField,
   openSignedIn,
+  openTab,
   test,
 } from '../support/fixtures';
 import {
   captureLargeText,
   captureScreen,
   failRequests,
+  LONG_NAME,
   openSeededClinic,
   stallRequests,
   WITH_TABLET,
 } from './capture';
-
-const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
 
 async function chooseOption(page: Page, name: string) {
   await page.getByRole('radio', { name, exact: true }).click();
@@ -42,7 +41,7 @@ async function captureLoaded(
 
 test('accounts and ledger', async ({ page }) => {
   await openSeededClinic(page, 'admin');
-  await openAccountsTab(page);
+  await openTab(page, 'Accounts');
   await expect(findHeadlineAmount(page)).toBeVisible();
   await captureLoaded(page, 'accounts-day');
   await chooseOption(page, 'Week');
@@ -210,7 +209,7 @@ test('payout account, read-only', async ({ page }) => {
 
 test('payout account forms', async ({ page, clinic }) => {
   await openSignedIn(page, clinic.admin);
-  await openAccountsTab(page);
+  await openTab(page, 'Accounts');
   await findButton(page, 'Payout account').click();
   await captureLoaded(page, 'payout-empty');
   await findButton(page, 'Add UPI ID').click();

@@ -10,6 +10,7 @@ const PHONES = [
   { width: 390, height: 844 },
 ];
 export const WITH_TABLET = [{ width: 820, height: 1180 }, ...PHONES];
+export const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
 
 /** Writes `screenshots/<name>-<width>.png` for each of `viewports`. */
 export async function captureScreen(

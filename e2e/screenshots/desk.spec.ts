@@ -5,18 +5,18 @@ import {
   findButton,
   findField,
   openSignedIn,
+  openTab,
   test,
 } from '../support/fixtures';
 import {
   captureLargeText,
   captureScreen,
   failRequests,
+  LONG_NAME,
   openSeededClinic,
   stallRequests,
   WITH_TABLET,
 } from './capture';
-
-const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
 
 test('today', async ({ page }) => {
   await openSeededClinic(page, 'frontdesk');
@@ -61,7 +61,7 @@ test('today, large text', async ({ page }) => {
 
 test('flow, large text', async ({ page }) => {
   await openSeededClinic(page, 'frontdesk');
-  await page.getByRole('tab', { name: 'Flow' }).click();
+  await openTab(page, 'Flow');
   await expect(page.getByText(/Average wait/)).toBeVisible();
   await captureLargeText(page, 'flow');
 });

@@ -4,24 +4,24 @@ import {
   findButton,
   findField,
   openSignedIn,
+  openTab,
   test,
 } from '../support/fixtures';
 import {
   disconnectServer,
   dragCard,
   enterExitPin,
-  openFlow,
   openWaitingRoom,
 } from '../support/queue';
 import {
   captureScreen,
   failRequests,
+  LONG_NAME,
   openSeededClinic,
   stallRequests,
   WITH_TABLET,
 } from './capture';
 
-const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
 const LANDSCAPE_PHONES = [
   { width: 640, height: 360 },
   { width: 844, height: 390 },
@@ -50,7 +50,7 @@ async function addQueue(
 
 test('flow', async ({ page }) => {
   await openSeededClinic(page, 'frontdesk');
-  await openFlow(page);
+  await openTab(page, 'Flow');
   const waitingCard = findButton(page, /, Waiting, /).first();
   await expect(waitingCard).toBeVisible();
   await captureScreen(page, 'flow', WITH_TABLET);
@@ -67,21 +67,21 @@ test('flow', async ({ page }) => {
 test('flow, loading', async ({ page, clinic }) => {
   await stallRequests(page, '**/appointments?*');
   await openSignedIn(page, clinic.admin);
-  await openFlow(page);
+  await openTab(page, 'Flow');
   await captureScreen(page, 'flow-loading');
 });
 
 test('flow, error', async ({ page, clinic }) => {
   await failRequests(page, '**/appointments?*');
   await openSignedIn(page, clinic.admin);
-  await openFlow(page);
+  await openTab(page, 'Flow');
   await expect(findButton(page, 'Retry').last()).toBeVisible();
   await captureScreen(page, 'flow-error');
 });
 
 test('flow and board, empty', async ({ page, clinic }) => {
   await openSignedIn(page, clinic.admin);
-  await openFlow(page);
+  await openTab(page, 'Flow');
   await expect(page.getByText('Nobody has checked in yet')).toBeVisible();
   await captureScreen(page, 'flow-empty');
   await findButton(page, 'Waiting room').click();
@@ -104,7 +104,7 @@ test('flow, long names and a swipe', async ({ page, clinic }) => {
     'Raju',
   ]);
   await openSignedIn(page, clinic.admin);
-  await openFlow(page);
+  await openTab(page, 'Flow');
   await dragCard(page, /^Raju, Waiting/, 90);
   await captureScreen(page, 'flow-swipe');
 });

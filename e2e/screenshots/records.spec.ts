@@ -6,6 +6,7 @@ import {
   findButton,
   findField,
   openSignedIn,
+  openTab,
   test,
 } from '../support/fixtures';
 import {
@@ -14,17 +15,16 @@ import {
   MEGABYTE,
   throttleUploads,
 } from '../support/images';
-import { openAuditLog, openRecord, openTab } from '../support/records';
+import { openAuditLog, openRecord } from '../support/records';
 import {
   captureLargeText,
   captureScreen,
   failRequests,
+  LONG_NAME,
   openSeededClinic,
   stallRequests,
   WITH_TABLET,
 } from './capture';
-
-const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
 
 async function captureWhenShown(
   page: Page,

@@ -39,10 +39,6 @@ export function payOnline(appointmentId: string) {
   });
 }
 
-export async function openAccountsTab(page: Page) {
-  await page.getByRole('tab', { name: 'Accounts' }).click();
-}
-
 export function findHeadlineAmount(page: Page) {
   return page.getByTestId('headline-amount').filter({ visible: true });
 }
@@ -53,4 +49,13 @@ export async function readDownload(page: Page, buttonName: string) {
     findButton(page, buttonName).click(),
   ]);
   return readFile(await download.path(), 'utf8');
+}
+
+export async function addVisit(clinic: TestClinic, name = 'Asha Kulkarni') {
+  return clinic.addAppointment(await clinic.addDoctor(), { name });
+}
+
+export async function openCollectionForm(page: Page) {
+  await page.getByText('Asha Kulkarni').click();
+  await findButton(page, /Collect fee/).click();
 }

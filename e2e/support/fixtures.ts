@@ -40,6 +40,10 @@ export async function openSignedIn(page: Page, login: Login) {
   await expect(findButton(page, 'Settings')).toBeVisible();
 }
 
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
 export function findButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 
 import type { Login } from './backend';
-import { findButton, findField, openSignedIn } from './fixtures';
+import { findButton, findField, openSignedIn, openTab } from './fixtures';
 
 export const CLINIC_PROFILE = {
   address: '12 FC Road, Shivajinagar',
@@ -14,7 +14,7 @@ export const CLINIC_PROFILE = {
 };
 
 export function openPracticeTab(page: Page) {
-  return page.getByRole('tab', { name: 'Practice' }).click();
+  return openTab(page, 'Practice');
 }
 
 /** `tileTitle` is the title of one of the Practice tab's tiles. */

@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { expect, findButton, findField } from './fixtures';
+import { expect, findButton, findField, openTab } from './fixtures';
 
 export const EXIT_PIN = '4821';
 
-export async function openFlow(page: Page) {
-  await page.getByRole('tab', { name: 'Flow' }).click();
-}
-
 export async function openWaitingRoom(page: Page) {
-  await openFlow(page);
+  await openTab(page, 'Flow');
   await findButton(page, 'Waiting room').click();
   await findField(page, 'Choose a 4-digit staff code').fill(EXIT_PIN);
   await findButton(page, 'Show board').click();

@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { findButton, findField } from './fixtures';
-
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
+import { findButton, findField, openTab } from './fixtures';
 
 /** Finds the patient from the Patients tab. The defaults match `addAppointment`'s. */
 export async function openRecord(
