@@ -10,8 +10,8 @@ from baari.appointments.schemas import AppointmentView, BookingRequest
 from baari.appointments.transitions import check_is_today
 from baari.appointments.views import select_written_view
 from baari.core.clock import get_now, to_ist_date
-from baari.core.database import fetch_dicts
 from baari.core.idempotency import calculate_request_hash, is_repeated_request
+from baari.core.statements import fetch_dicts
 from baari.patients.service import create_patient
 from baari.slots.models import Slot
 from baari.slots.service import get_slot

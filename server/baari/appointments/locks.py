@@ -11,7 +11,8 @@ from baari.appointments.models import AppointmentStatus as Status
 from baari.appointments.queries import SELECT_VISIBLE_APPOINTMENT, get_view
 from baari.appointments.schemas import AppointmentView
 from baari.auth.sessions import Actor
-from baari.core.database import add_row_lock, build_literal, db, fetch_one
+from baari.core.database import db
+from baari.core.statements import add_row_lock, build_literal, fetch_one
 from baari.doctors.models import Doctor
 from baari.doctors.scope import bind_actor
 

@@ -13,8 +13,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
-from baari.core.database import CreationTime, Model, build_literal
+from baari.core.database import CreationTime, Model
 from baari.core.idempotency import IdempotentRow
+from baari.core.statements import build_literal
 
 
 class AppointmentSource(StrEnum):

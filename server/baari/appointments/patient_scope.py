@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, exists, select
 from baari.appointments.models import Appointment
 from baari.appointments.queries import IS_APPOINTMENT_VISIBLE
 from baari.auth.sessions import Actor
-from baari.core.database import fetch_one
+from baari.core.statements import fetch_one
 from baari.doctors.scope import ACTOR_CLINIC_ID, IS_ACTOR_DOCTOR, bind_actor
 from baari.patients.models import Patient
 

@@ -12,9 +12,9 @@ from baari.appointments.models import Appointment
 from baari.appointments.schemas import AppointmentView
 from baari.appointments.views import select_views
 from baari.auth.sessions import Actor
-from baari.core.database import Parameters, fetch_dicts, fetch_one
 from baari.core.errors import NotFoundError
 from baari.core.json_query import JsonListQuery
+from baari.core.statements import Parameters, fetch_dicts, fetch_one
 from baari.doctors.models import Doctor
 from baari.doctors.scope import ACTOR_CLINIC_ID, bind_actor, build_doctor_filter
 

@@ -12,7 +12,8 @@ from baari.appointments.models import AppointmentStatus as Status
 from baari.appointments.queries import get_view
 from baari.appointments.schemas import CancelRequest, RescheduleRequest
 from baari.core.clock import to_ist_date
-from baari.core.database import db, lock_one
+from baari.core.database import db
+from baari.core.statements import lock_one
 from baari.slots.models import Slot, SlotState
 
 

@@ -24,7 +24,7 @@ from baari.appointments.schemas import AppointmentView
 from baari.appointments.views import select_written_view
 from baari.auth.sessions import Actor
 from baari.core.clock import get_now, get_today
-from baari.core.database import build_literal, fetch_dicts
+from baari.core.statements import build_literal, fetch_dicts
 from baari.doctors.scope import bind_actor
 
 UNDO_WINDOW = timedelta(hours=24)

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Insert, Select, Update, case, func, select
 from sqlalchemy.orm import aliased
 
 from baari.appointments.models import Appointment, AppointmentStatus, build_refund_due_filter
-from baari.core.database import build_literal
+from baari.core.statements import build_literal
 from baari.doctors.models import Doctor
 from baari.patients.models import Patient
 

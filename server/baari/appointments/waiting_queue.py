@@ -14,7 +14,8 @@ from baari.appointments.schemas import WaitEstimate
 from baari.appointments.views import build_queue_position
 from baari.auth.sessions import Actor
 from baari.core.clock import get_now
-from baari.core.database import db, fetch_one
+from baari.core.database import db
+from baari.core.statements import fetch_one
 from baari.slots.service import get_slot
 
 MIN_SAMPLE_SIZE = 5

@@ -6,7 +6,8 @@ from sqlalchemy import insert, select
 from baari.audit.models import AuditAction, AuditEntry
 from baari.auth.sessions import Actor
 from baari.core.clock import get_now
-from baari.core.database import db, execute_core
+from baari.core.database import db
+from baari.core.statements import execute_core
 
 INSERT_ENTRY = insert(AuditEntry)
 

@@ -8,7 +8,7 @@ from baari.auth.models import Session, SessionScope
 from baari.auth.schemas import SignedInDevice
 from baari.auth.sessions import IS_SESSION_CURRENT, Actor, revoke_session
 from baari.core.clock import get_now
-from baari.core.database import fetch_dicts, fetch_one
+from baari.core.statements import fetch_dicts, fetch_one
 
 
 def list_devices(actor: Actor) -> list[SignedInDevice]:

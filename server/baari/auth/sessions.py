@@ -11,8 +11,9 @@ from sqlalchemy import bindparam, delete, select, update
 from baari.auth.models import Role, Session, SessionScope, StaffMember, User
 from baari.config import get_settings
 from baari.core.clock import get_now
-from baari.core.database import db, execute_core
+from baari.core.database import db
 from baari.core.errors import UnauthenticatedError
+from baari.core.statements import execute_core
 
 JWT_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 4096

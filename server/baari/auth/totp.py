@@ -12,7 +12,8 @@ from sqlalchemy import select
 from baari.auth.errors import AccountLockedError, CodeAlreadyUsedError, InvalidCodeError
 from baari.auth.models import User
 from baari.core.clock import get_now
-from baari.core.database import db, lock_one
+from baari.core.database import db
+from baari.core.statements import lock_one
 
 MAX_FAILED_ATTEMPT_COUNT = 5
 LOCK_DURATION = timedelta(minutes=15)

@@ -12,8 +12,8 @@ from baari.billing.models import PaymentMethod, Transaction, TransactionKind
 from baari.billing.schemas import CollectionRequest, RefundRequest
 from baari.clinics.models import Clinic
 from baari.core.clock import get_now
-from baari.core.database import fetch_one
 from baari.core.idempotency import calculate_request_hash, is_repeated_request
+from baari.core.statements import fetch_one
 
 
 def collect_payment(actor: Actor, appointment_id: UUID, request: CollectionRequest) -> None:

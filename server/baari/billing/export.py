@@ -13,7 +13,7 @@ from baari.billing.models import NET_SIGNS, PaymentMethod, Transaction, Transact
 from baari.billing.periods import Bounds
 from baari.billing.queries import SELECT_TRANSACTIONS, build_period_filter
 from baari.core.clock import IST
-from baari.core.database import execute_core
+from baari.core.statements import execute_core
 
 BATCH_ROW_COUNT = 500
 # Without it, Excel reads the file in the system's legacy code page.

@@ -13,7 +13,8 @@ from baari.billing.errors import AlreadyPaidError, AppointmentCancelledError
 from baari.billing.gst import calculate_gst_paise
 from baari.billing.models import PAYMENT_KINDS, Transaction, TransactionKind
 from baari.billing.receipt_numbers import allocate_receipt_number
-from baari.core.database import db, lock_one
+from baari.core.database import db
+from baari.core.statements import lock_one
 
 Refund = aliased(Transaction)
 

@@ -10,8 +10,8 @@ from baari.auth.models import StaffMember
 from baari.billing.models import PAYMENT_KINDS, Transaction
 from baari.billing.periods import Bounds
 from baari.billing.schemas import LedgerQuery, TransactionPage, TransactionView
-from baari.core.database import fetch_dicts
 from baari.core.pagination import fetch_page
+from baari.core.statements import fetch_dicts
 from baari.doctors.models import Doctor
 from baari.doctors.service import get_doctor
 from baari.patients.models import Patient

@@ -11,7 +11,7 @@ from baari.auth.models import StaffMember
 from baari.billing.models import PaymentMethod, Transaction, TransactionKind
 from baari.billing.periods import Bounds
 from baari.billing.queries import build_period_filter
-from baari.core.database import execute_core, force_custom_plans
+from baari.core.statements import execute_core, force_custom_plans
 from baari.doctors.models import Doctor
 
 

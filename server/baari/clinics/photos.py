@@ -8,10 +8,11 @@ from baari.clinics.errors import PhotoLimitReachedError
 from baari.clinics.models import ClinicPhoto
 from baari.clinics.schemas import ClinicPhotoUpload
 from baari.clinics.service import lock_clinic
-from baari.core.database import db, fetch_one
+from baari.core.database import db
 from baari.core.idempotency import calculate_request_hash, is_repeated_request
 from baari.core.images import read_uploaded_image
 from baari.core.media import get_media_storage
+from baari.core.statements import fetch_one
 
 MAX_PHOTO_COUNT = 10
 

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from baari.clinics.models import Clinic
 from baari.clinics.schemas import ClinicPatch
-from baari.core.database import fetch_one, lock_one
+from baari.core.statements import fetch_one, lock_one
 
 
 def get_clinic(clinic_id: UUID) -> Clinic:

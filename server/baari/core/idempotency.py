@@ -6,10 +6,11 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Select, bindparam, func, select
 from sqlalchemy.orm import Mapped, mapped_column
 
-from baari.core.database import PrimaryKey, execute_core
+from baari.core.database import PrimaryKey
 from baari.core.encryption import calculate_hmac
 from baari.core.errors import IdConflictError
 from baari.core.schemas import Schema
+from baari.core.statements import execute_core
 
 
 class IdempotentRow:

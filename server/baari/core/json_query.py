@@ -5,7 +5,7 @@ from typing import Any
 from msgspec import Struct, defstruct
 from sqlalchemy import Enum, Select, Text, Uuid
 
-from baari.core.database import Parameters, execute_core
+from baari.core.statements import Parameters, execute_core
 
 
 class JsonListQuery:

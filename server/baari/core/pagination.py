@@ -9,9 +9,9 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from baari.core.database import fetch_dicts
 from baari.core.errors import ValidationFailedError
 from baari.core.schemas import Schema
+from baari.core.statements import fetch_dicts
 
 PAGE_SIZE = 50
 cursor_adapter = TypeAdapter(tuple[AwareDatetime, UUID])

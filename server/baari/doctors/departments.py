@@ -3,7 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from baari.core.database import db, fetch_one
+from baari.core.database import db
+from baari.core.statements import fetch_one
 from baari.doctors.models import Department
 
 

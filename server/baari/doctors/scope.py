@@ -11,7 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from baari.auth.models import Role
 from baari.auth.sessions import Actor
-from baari.core.database import Parameters
+from baari.core.statements import Parameters
 from baari.doctors.models import Doctor
 
 ACTOR_CLINIC_ID = bindparam("actor_clinic_id", type_=Uuid)

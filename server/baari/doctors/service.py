@@ -5,8 +5,9 @@ from sqlalchemy import select
 
 from baari.auth.models import Role
 from baari.clinics.service import lock_clinic
-from baari.core.database import db, fetch_one
+from baari.core.database import db
 from baari.core.errors import NotFoundError, ValidationFailedError
+from baari.core.statements import fetch_one
 from baari.doctors.clinic_setup import recompute_status
 from baari.doctors.departments import get_department
 from baari.doctors.errors import DoctorInactiveError

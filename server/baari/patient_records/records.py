@@ -12,7 +12,7 @@ from baari.audit.models import AuditAction
 from baari.audit.service import write_audit_entry
 from baari.auth.sessions import Actor
 from baari.billing.models import NET_PAISE, Transaction
-from baari.core.database import fetch_dicts
+from baari.core.statements import fetch_dicts
 from baari.doctors.scope import bind_actor
 from baari.patient_records.schemas import PatientRecord, Visit
 from baari.patients.models import Patient

@@ -8,7 +8,7 @@ from baari.appointments.patient_scope import IS_PATIENT_VISIBLE
 from baari.appointments.queries import IS_APPOINTMENT_VISIBLE
 from baari.auth.sessions import Actor
 from baari.core.clock import get_today
-from baari.core.database import fetch_dicts
+from baari.core.statements import fetch_dicts
 from baari.doctors.scope import bind_actor
 from baari.patient_records.schemas import RecentPatient
 from baari.patients.models import Patient

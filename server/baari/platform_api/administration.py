@@ -8,7 +8,8 @@ from baari.auth.models import StaffMember
 from baari.billing.models import PayoutAccount
 from baari.clinics.models import Clinic, ClinicStatus
 from baari.clinics.service import lock_clinic
-from baari.core.database import db, fetch_one, lock_one
+from baari.core.database import db
+from baari.core.statements import fetch_one, lock_one
 from baari.doctors.clinic_setup import recompute_status
 from baari.platform_api.errors import ClinicClosedError, PayoutAccountChangedError
 from baari.platform_api.schemas import PayoutStateRequest

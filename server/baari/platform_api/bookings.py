@@ -8,7 +8,8 @@ from baari.appointments.models import Appointment, AppointmentSource, Appointmen
 from baari.appointments.queries import get_view
 from baari.appointments.rescheduling import cancel_appointment
 from baari.appointments.schemas import BookingRequest, CancelRequest
-from baari.core.database import db, lock_one
+from baari.core.database import db
+from baari.core.statements import lock_one
 from baari.patients.models import Patient
 from baari.patients.schemas import PatientIdentity
 from baari.patients.service import calculate_phone_hash, create_patient

@@ -7,8 +7,8 @@ from sqlalchemy import Select, select
 from baari.clinics.models import Clinic, ClinicPhoto, ClinicStatus
 from baari.clinics.photos import get_photo, list_photos
 from baari.core.clock import get_now
-from baari.core.database import fetch_dicts, fetch_one
 from baari.core.pagination import fetch_page
+from baari.core.statements import fetch_dicts, fetch_one
 from baari.doctors.models import Department, Doctor
 from baari.doctors.service import get_doctor
 from baari.platform_api.schemas import PlatformClinic, PlatformClinicPage, PlatformDoctor

@@ -8,8 +8,9 @@ from sqlalchemy import select
 from baari.billing import ledger
 from baari.billing.models import PaymentMethod, Transaction, TransactionKind
 from baari.clinics.service import get_clinic
-from baari.core.database import db, fetch_one
+from baari.core.database import db
 from baari.core.idempotency import calculate_request_hash, is_repeated_request
+from baari.core.statements import fetch_one
 from baari.platform_api.schemas import (
     OnlinePaymentRequest,
     OnlineRefundRequest,

@@ -7,7 +7,8 @@ from sqlalchemy import Select, select
 
 from baari.appointments.models import Appointment
 from baari.clinics.models import Clinic
-from baari.core.database import db, fetch_one
+from baari.core.database import db
+from baari.core.statements import fetch_one
 from baari.patients.models import Patient
 from baari.platform_api.directory import IS_LIVE
 from baari.reports.models import Report

@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from baari.core.database import CreationTime, Model, build_literal
+from baari.core.database import CreationTime, Model
 from baari.core.encryption import EncryptedText
 from baari.core.idempotency import IdempotentRow
+from baari.core.statements import build_literal
 
 
 class RecallStatus(StrEnum):

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, select
 from baari.appointments.patient_scope import IS_PATIENT_VISIBLE
 from baari.auth.sessions import Actor
 from baari.core.clock import get_today
-from baari.core.database import Parameters, fetch_dicts
+from baari.core.statements import Parameters, fetch_dicts
 from baari.doctors.models import Doctor
 from baari.doctors.scope import ACTOR_CLINIC_ID, bind_actor, build_doctor_filter
 from baari.patients.models import Patient

@@ -5,9 +5,10 @@ from sqlalchemy import select
 from baari.appointments.patient_scope import get_visible_patient
 from baari.auth.sessions import Actor
 from baari.core.clock import get_today
-from baari.core.database import db, fetch_one, lock_one
+from baari.core.database import db
 from baari.core.errors import ValidationFailedError
 from baari.core.idempotency import calculate_request_hash, is_repeated_request
+from baari.core.statements import fetch_one, lock_one
 from baari.doctors.models import Doctor
 from baari.doctors.scope import bind_actor, build_doctor_filter
 from baari.patients.models import Patient

@@ -9,7 +9,8 @@ from baari.appointments.patient_scope import IS_PATIENT_VISIBLE
 from baari.audit.service import has_viewed_patient_since
 from baari.auth.sessions import Actor
 from baari.core.clock import get_now
-from baari.core.database import db, fetch_one
+from baari.core.database import db
+from baari.core.statements import fetch_one
 from baari.doctors.scope import bind_actor
 from baari.patients.models import Patient
 from baari.reports.errors import RecordNotOpenError

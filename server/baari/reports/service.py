@@ -7,10 +7,11 @@ from baari.appointments.queries import get_visible_appointment
 from baari.audit.models import AuditAction
 from baari.audit.service import write_audit_entry
 from baari.auth.sessions import Actor
-from baari.core.database import db, lock_one
+from baari.core.database import db
 from baari.core.idempotency import calculate_request_hash, is_repeated_request
 from baari.core.images import read_uploaded_image
 from baari.core.media import get_media_storage
+from baari.core.statements import lock_one
 from baari.reports.models import Report
 from baari.reports.schemas import ReportUpload
 

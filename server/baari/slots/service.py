@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 
 from baari.core.clock import get_day_bounds, get_now, to_ist_date
-from baari.core.database import db, fetch_one, lock_one
+from baari.core.database import db
+from baari.core.statements import fetch_one, lock_one
 from baari.doctors.models import Doctor
 from baari.doctors.service import get_doctor
 from baari.slots.errors import SlotBookedError

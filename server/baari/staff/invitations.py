@@ -8,8 +8,9 @@ from baari.auth.errors import InvalidEmailCodeError
 from baari.auth.models import Role, StaffMember
 from baari.auth.single_use_codes import hash_code
 from baari.core.clock import get_now
-from baari.core.database import db, lock_one
+from baari.core.database import db
 from baari.core.errors import TaskQueueUnavailableError
+from baari.core.statements import lock_one
 from baari.core.tasks import enqueue_task
 from baari.staff.errors import AlreadyMemberError
 from baari.staff.models import Invitation

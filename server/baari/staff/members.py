@@ -6,7 +6,8 @@ from baari.auth import recovery
 from baari.auth.models import Role, StaffMember, User
 from baari.auth.sessions import Actor
 from baari.clinics.service import lock_clinic
-from baari.core.database import db, fetch_one, lock_one
+from baari.core.database import db
+from baari.core.statements import fetch_one, lock_one
 from baari.staff.errors import LastAdminError, OwnAuthenticatorError
 from baari.staff.schemas import StaffMemberView
 

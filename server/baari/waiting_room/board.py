@@ -12,7 +12,8 @@ from baari.appointments.queries import list_views
 from baari.appointments.schemas import AppointmentView
 from baari.clinics.models import Clinic
 from baari.core.clock import get_day_bounds, get_today
-from baari.core.database import db, fetch_one
+from baari.core.database import db
+from baari.core.statements import fetch_one
 from baari.doctors.models import Doctor
 from baari.slots.models import Slot, SlotState
 from baari.waiting_room.initials import format_initials
