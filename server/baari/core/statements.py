@@ -53,7 +53,7 @@ def fetch_dicts(
     """
     result = execute_core(statement, parameters)
     column_names = tuple(result.keys())
-    return [dict(zip(column_names, row, strict=False)) for row in result.all()]
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def add_row_lock(statement: Select[T]) -> Select[T]:
