@@ -5,12 +5,12 @@ import {
   findButton,
   findField,
   openSignedIn,
+  openTab,
   test,
 } from './support/fixtures';
 import {
   addPhotos,
   CLINIC_PROFILE,
-  openPracticeTab,
   openPracticeTile,
   submitDoctorForm,
 } from './support/practice';
@@ -21,7 +21,7 @@ test(
   async ({ page, clinic }) => {
     await clinic.callAsAdmin('PATCH /clinic', CLINIC_PROFILE);
     await openSignedIn(page, clinic.admin);
-    await openPracticeTab(page);
+    await openTab(page, 'Practice');
     await expect(page.getByText('Hidden from patients')).toBeVisible();
 
     await findButton(page, 'Add a doctor').click();
@@ -65,7 +65,7 @@ test('an owner goes from sign-up to live with slots published', async ({
   // 26 mornings of 16 slots, less the 8 that are over at 11:05 today.
   await findButton(page, 'Publish 408 slots').click();
   await findButton(page, 'Go to Today').click();
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
 
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await expect(page.getByText('Published to 9 Feb')).toBeVisible();

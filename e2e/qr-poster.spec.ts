@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 import decodeQrCode from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { expect, openSignedIn, test } from './support/fixtures';
+import { expect, openSignedIn, openTab, test } from './support/fixtures';
 import {
   CLINIC_PROFILE,
   openPoster,
-  openPracticeTab,
   openPracticeTile,
 } from './support/practice';
 
@@ -26,7 +25,7 @@ test("the front desk's poster leads to the clinic", async ({
   await clinic.addDoctor();
   await clinic.callAsAdmin('PATCH /clinic', CLINIC_PROFILE);
   await openSignedIn(page, await clinic.addMember('frontdesk'));
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
 
   expect(await scanPoster(await openPoster(page))).toBe(
     `/clinics/${clinic.id}`,

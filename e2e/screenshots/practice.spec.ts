@@ -4,6 +4,7 @@ import {
   findButton,
   findField,
   openSignedIn,
+  openTab,
   openWithToken,
   test,
 } from '../support/fixtures';
@@ -11,7 +12,6 @@ import {
   addPhotos,
   CLINIC_PROFILE,
   openPoster,
-  openPracticeTab,
   openPracticeTile,
   pickValue,
 } from '../support/practice';
@@ -30,7 +30,7 @@ const seededAdmin = getSeededLogin('admin');
 
 test('practice tab', async ({ page }) => {
   await openSeededClinic(page, 'admin');
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
   await expect(page.getByText(/^Published to/)).toBeVisible();
   await captureScreen(page, 'practice', WITH_TABLET);
   await findButton(page, /^Doctors/).click();
@@ -45,7 +45,7 @@ test('practice tab', async ({ page }) => {
 
 test('practice tab of a new clinic', async ({ page, clinic }) => {
   await openSignedIn(page, clinic.admin);
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
   await expect(page.getByText('None published')).toBeVisible();
   await captureScreen(page, 'practice-draft');
   await findButton(page, /^QR codes/).click();
@@ -66,14 +66,14 @@ test('practice tab of a new clinic', async ({ page, clinic }) => {
 test('practice tab, loading', async ({ page, clinic }) => {
   await stallRequests(page, '**/api/{clinic,slots}/*');
   await openSignedIn(page, clinic.admin);
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
   await captureScreen(page, 'practice-loading');
 });
 
 test('practice tab, error and offline', async ({ page, clinic }) => {
   await failRequests(page, '**/api/{clinic/setup,departments}');
   await openSignedIn(page, clinic.admin);
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
   await expect(findButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'practice-error');
   await findButton(page, /^Departments/).click();
@@ -195,7 +195,7 @@ test('bulk actions, long names', async ({ page, clinic }) => {
 
 test('QR codes', async ({ page }) => {
   await openSeededClinic(page, 'frontdesk');
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
   await page.getByRole('radio', { name: 'Dr Rao' }).click();
   await captureScreen(page, 'qr-codes', WITH_TABLET);
   const poster = await openPoster(page);
@@ -207,7 +207,7 @@ test('QR codes', async ({ page }) => {
 
 test('practice, large text', async ({ page }) => {
   await openSignedIn(page, seededAdmin);
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
   await expect(findButton(page, /^Slots, Published/)).toBeVisible();
   await captureLargeText(page, 'practice');
   await findButton(page, /^Slots/).click();

@@ -13,10 +13,6 @@ export const CLINIC_PROFILE = {
   registrationNo: 'PMC/2019/0421',
 };
 
-export function openPracticeTab(page: Page) {
-  return openTab(page, 'Practice');
-}
-
 /** `tileTitle` is the title of one of the Practice tab's tiles. */
 export async function openPracticeTile(
   page: Page,
@@ -24,7 +20,7 @@ export async function openPracticeTile(
   tileTitle: string,
 ) {
   await openSignedIn(page, login);
-  await openPracticeTab(page);
+  await openTab(page, 'Practice');
   await findButton(page, new RegExp(`^${tileTitle}`)).click();
 }
 
